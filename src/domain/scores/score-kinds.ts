@@ -1,0 +1,3 @@
+export const SCORE_KINDS = ['sleep', 'readiness', 'strain', 'stress', 'age'] as const;
+
+export type ScoreKind = (typeof SCORE_KINDS)[number];
