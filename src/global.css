@@ -1,0 +1,79 @@
+@import 'tailwindcss';
+@import 'uniwind';
+@import 'heroui-native/styles';
+
+@source '../node_modules/heroui-native/lib';
+
+@theme {
+  --font-normal: 'Inter_400Regular';
+  --font-medium: 'Inter_500Medium';
+  --font-semibold: 'Inter_600SemiBold';
+  --font-bold: 'Inter_700Bold';
+}
+
+@theme inline static {
+  --color-sleep: var(--sleep);
+  --color-readiness: var(--readiness);
+  --color-strain: var(--strain);
+  --color-heart: var(--heart);
+  --color-stress: var(--stress);
+  --color-stage-wake: var(--stage-wake);
+  --color-stage-rem: var(--stage-rem);
+  --color-stage-light: var(--stage-light);
+  --color-stage-deep: var(--stage-deep);
+}
+
+/* `accent` fills buttons and selections. `link` is the accent for text, icons and chart ink. */
+@layer theme {
+  :root {
+    @variant light {
+      --background: #f4f4f5;
+      --foreground: #18181b;
+      --muted: #62626b;
+      --surface: #ffffff;
+      --overlay: #ffffff;
+      --default: #ececef;
+      --default-foreground: #18181b;
+      --field-background: #ececef;
+      --segment: #ffffff;
+      --separator: #dedee3;
+      --accent: #0a6fdb;
+      --accent-foreground: #ffffff;
+      --link: #0a6fdb;
+      --sleep: #565fe8;
+      --readiness: #0d9488;
+      --strain: #dd5f0b;
+      --heart: #e11d48;
+      --stress: #9333ea;
+      --stage-wake: #ca8a04;
+      --stage-rem: #0891d1;
+      --stage-light: #6572f5;
+      --stage-deep: #4326c7;
+    }
+
+    @variant dark {
+      --background: #060607;
+      --foreground: #fcfcfc;
+      --muted: #a1a1aa;
+      --surface: #18181b;
+      --overlay: #18181b;
+      --default: #27272a;
+      --default-foreground: #fcfcfc;
+      --field-background: #27272a;
+      --segment: #46464c;
+      --separator: #303036;
+      --accent: #0a6fdb;
+      --accent-foreground: #ffffff;
+      --link: #3d9bff;
+      --sleep: #8b93ff;
+      --readiness: #2dd4bf;
+      --strain: #fb923c;
+      --heart: #fb7185;
+      --stress: #c792ff;
+      --stage-wake: #fcd34d;
+      --stage-rem: #67d4ff;
+      --stage-light: #7f8cff;
+      --stage-deep: #6a4df0;
+    }
+  }
+}
