@@ -1,0 +1,60 @@
+import { parseArgs } from 'node:util';
+import { toDate } from 'date-fns-tz/toDate';
+import type { Instant } from '@/domain/dates';
+import { startHealthService } from './server';
+import { getWearerEndTime, loadWearerFile } from './wearer';
+
+const USAGE = 'Usage: npm run stand-in -- [WEARER] [--port N] [--now ISO] [--latency MS]';
+const MAX_PORT = 65_535;
+const MAX_LATENCY_MS = 600_000;
+
+function parseInteger(flag: string, text: string, max: number): number {
+  if (!/^\d+$/.test(text) || Number(text) > max) {
+    throw new Error(`${flag} must be an integer from 0 to ${max}; received "${text}".`);
+  }
+  return Number(text);
+}
+
+/** A time without an offset is in `timeZone`, or else in the process's zone. */
+function parseNow(text: string, timeZone?: string): Instant {
+  const instant = toDate(text, { timeZone }).getTime();
+  if (Number.isNaN(instant)) {
+    throw new Error(
+      `--now must be an ISO 8601 time, such as 2027-01-07T06:00Z; received "${text}".`,
+    );
+  }
+  return instant;
+}
+
+async function runStandIn(): Promise<void> {
+  const { values, positionals } = parseArgs({
+    allowPositionals: true,
+    options: {
+      port: { type: 'string', default: '0' },
+      now: { type: 'string' },
+      latency: { type: 'string', default: '0' },
+      help: { type: 'boolean', short: 'h' },
+    },
+  });
+  if (values.help) return console.log(USAGE);
+  if (positionals.length > 1) throw new Error('Expected at most one wearer file.');
+
+  const wearer = positionals[0] === undefined ? undefined : loadWearerFile(positionals[0]);
+  const fixedNow =
+    values.now === undefined
+      ? wearer && getWearerEndTime(wearer)
+      : parseNow(values.now, wearer?.timeZone);
+  const service = await startHealthService({
+    wearer,
+    port: parseInteger('--port', values.port, MAX_PORT),
+    latencyMs: parseInteger('--latency', values.latency, MAX_LATENCY_MS),
+    now: () => fixedNow ?? Date.now(),
+  });
+  console.log(`Health service stand-in: ${service.url}`);
+  console.log(`Fault switches: ${service.url}/faults`);
+}
+
+runStandIn().catch((error: Error) => {
+  console.error(`${error.message}\n${USAGE}`);
+  process.exitCode = 1;
+});
