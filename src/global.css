@@ -9,9 +9,16 @@
   --font-medium: 'Inter_500Medium';
   --font-semibold: 'Inter_600SemiBold';
   --font-bold: 'Inter_700Bold';
+
+  /* Only text follows the user's text size, so every other length is in px. */
+  --spacing: 4px;
+  --radius: 8px;
+  --breakpoint-xs: 360px;
 }
 
 @theme inline static {
+  --color-danger-fill: var(--danger-fill);
+  --color-sample: var(--sample);
   --color-sleep: var(--sleep);
   --color-readiness: var(--readiness);
   --color-strain: var(--strain);
@@ -23,7 +30,10 @@
   --color-stage-deep: var(--stage-deep);
 }
 
-/* `accent` fills buttons and selections. `link` is the accent for text, icons and chart ink. */
+/*
+ * `accent` and `danger-fill` are backgrounds for white text. `link` and `danger` are their
+ * counterparts for text, icons and charts, with a contrast of 4.5:1 on every surface.
+ */
 @layer theme {
   :root {
     @variant light {
@@ -39,7 +49,11 @@
       --separator: #dedee3;
       --accent: #0a6fdb;
       --accent-foreground: #ffffff;
-      --link: #0a6fdb;
+      --link: #0864c8;
+      --danger: #c81e1e;
+      --danger-fill: #c81e1e;
+      --sample: #fdefc8;
+      --backdrop: #00000066;
       --sleep: #565fe8;
       --readiness: #0d9488;
       --strain: #dd5f0b;
@@ -65,6 +79,10 @@
       --accent: #0a6fdb;
       --accent-foreground: #ffffff;
       --link: #3d9bff;
+      --danger: #ff7b72;
+      --danger-fill: #c81e1e;
+      --sample: #33290b;
+      --backdrop: #000000a6;
       --sleep: #8b93ff;
       --readiness: #2dd4bf;
       --strain: #fb923c;

@@ -4,13 +4,14 @@ import { tv, type VariantProps } from 'tailwind-variants';
 const getTextClasses = tv({
   variants: {
     variant: {
-      pageTitle: 'font-bold text-[2.125rem] leading-10 tracking-tight',
+      pageTitle: 'font-bold text-[2.125rem] leading-[2.5rem] tracking-tight',
       headline: 'font-bold text-2xl tracking-tight',
       title: 'font-bold text-xl',
-      label: 'font-semibold text-[1.0625rem] leading-6',
+      label: 'font-semibold text-[1.0625rem] leading-[1.5rem]',
       body: 'font-normal text-base',
+      control: 'font-semibold text-[0.9375rem] leading-[1.25rem]',
       caption: 'font-normal text-sm',
-      footnote: 'font-normal text-[0.8125rem] leading-4.5',
+      footnote: 'font-normal text-[0.8125rem] leading-[1.125rem]',
     },
     tone: {
       default: 'text-foreground',

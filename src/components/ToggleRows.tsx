@@ -1,0 +1,60 @@
+import { Checkbox } from 'heroui-native/checkbox';
+import { Switch } from 'heroui-native/switch';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { ListRowContent, type RowLabelProps } from './ListRowContent';
+
+interface ToggleProps extends RowLabelProps {
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+export function SwitchRow(props: ToggleProps) {
+  return (
+    <ToggleRow role="switch" {...props}>
+      <Switch role="none" tabIndex={-1} isSelected={props.value} isDisabled={props.isDisabled} />
+    </ToggleRow>
+  );
+}
+
+export function CheckboxRow(props: ToggleProps) {
+  return (
+    <ToggleRow role="checkbox" {...props}>
+      <Checkbox
+        role="none"
+        tabIndex={-1}
+        variant="secondary"
+        isSelected={props.value}
+        isDisabled={props.isDisabled}
+        className={props.value ? undefined : 'border-2 border-muted'}
+      />
+    </ToggleRow>
+  );
+}
+
+interface ToggleRowProps extends ToggleProps {
+  role: 'switch' | 'checkbox';
+  children: ReactNode;
+}
+
+/** The whole row is the control, so `children` only displays `value`. */
+function ToggleRow({ role, value, onChange, children, ...labelProps }: ToggleRowProps) {
+  return (
+    <Pressable
+      role={role}
+      aria-checked={value}
+      disabled={labelProps.isDisabled}
+      onPress={() => onChange(!value)}
+      className="active:bg-default"
+    >
+      <ListRowContent
+        trailing={
+          <View aria-hidden className="pointer-events-none">
+            {children}
+          </View>
+        }
+        {...labelProps}
+      />
+    </Pressable>
+  );
+}
