@@ -4,6 +4,37 @@ const moduleNameMapper = {
   '^@test/(.*)$': '<rootDir>/test/$1',
 };
 
+/** Name prefixes of the packages that publish ES modules or untranspiled source. */
+const UNTRANSPILED_PACKAGES = [
+  '@expo',
+  '@gorhom',
+  '@react-native',
+  '@react-navigation',
+  'expo',
+  'gifted-charts-core',
+  'heroui-native',
+  'lucide-react-native',
+  'react-native',
+  'standard-navigation',
+  'uniwind',
+];
+
+const createNativeProject = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/test/native/**/*.test.{ts,tsx}'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  moduleNameMapper: { '\\.css$': '<rootDir>/test/support/native/theme.ts', ...moduleNameMapper },
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/native/setup.ts'],
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`,
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+});
+
 module.exports = {
   projects: [
     {
@@ -13,5 +44,7 @@ module.exports = {
       moduleNameMapper,
       transform: { '\\.ts$': '@swc/jest' },
     },
+    createNativeProject('ios'),
+    createNativeProject('android'),
   ],
 };
