@@ -1,5 +1,17 @@
 import { HealthError } from '@/services/health/health-error';
 
+// Parallel reads share one signal, and Node warns about a signal with more than ten listeners.
+const handlersBySignal = new WeakMap<AbortSignal, Set<() => void>>();
+
+function getAbortHandlers(signal: AbortSignal): Set<() => void> {
+  const registeredHandlers = handlersBySignal.get(signal);
+  if (registeredHandlers) return registeredHandlers;
+  const handlers = new Set<() => void>();
+  handlersBySignal.set(signal, handlers);
+  signal.addEventListener('abort', () => handlers.forEach((handleAbort) => handleAbort()));
+  return handlers;
+}
+
 function createAbortError(): HealthError {
   return new HealthError('aborted', 'The caller aborted the request.');
 }
@@ -9,12 +21,14 @@ export function runAbortable<Result>(
   task: () => Promise<Result>,
   signal: AbortSignal | undefined,
 ): Promise<Result> {
-  if (signal?.aborted) return Promise.reject(createAbortError());
+  if (!signal) return task();
+  if (signal.aborted) return Promise.reject(createAbortError());
+  const handlers = getAbortHandlers(signal);
   return new Promise((resolve, reject) => {
     const handleAbort = () => reject(createAbortError());
-    signal?.addEventListener('abort', handleAbort);
+    handlers.add(handleAbort);
     task()
-      .finally(() => signal?.removeEventListener('abort', handleAbort))
+      .finally(() => handlers.delete(handleAbort))
       .then(resolve, reject);
   });
 }

@@ -9,18 +9,13 @@ import {
 import type { HeartRateDay } from '@/domain/records';
 import type { Reader } from './reader.types';
 import { formatInstant, MAX_PAGE_SIZE } from './requests';
-import { MAX_BPM, MIN_BPM } from './wire-schemas';
+import { MAX_BPM, MIN_BPM, parseUtcTimestamp } from './wire-schemas';
 
 /** Optional chaining makes any JSON value safe to read as this type. */
 type UncheckedPoint = {
   startTime?: unknown;
   heartRate?: { beatsPerMinuteAvg?: unknown } | null;
 } | null;
-
-/** Returns NaN unless `value` is a UTC timestamp. Without "Z" it would parse as local time. */
-function parseUtcTimestamp(value: unknown): number {
-  return typeof value === 'string' && value.endsWith('Z') ? Date.parse(value) : NaN;
-}
 
 function isPlausibleBpm(value: unknown): value is number {
   return typeof value === 'number' && value >= MIN_BPM && value <= MAX_BPM;

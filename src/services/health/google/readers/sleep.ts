@@ -13,9 +13,9 @@ import {
   sessionIdShape,
 } from './sessions';
 import { parseSleepMinutes, sleepSummarySchema } from './sleep-summary';
-import { instantSchema, MAX_DAY_MINUTES } from './wire-schemas';
+import { MAX_DAY_MINUTES, parseUtcTimestamp } from './wire-schemas';
 
-const LEVEL_BY_STAGE_TYPE = new Map<string | undefined, SleepLevel>([
+const LEVEL_BY_STAGE_TYPE = new Map<unknown, SleepLevel>([
   ['AWAKE', 'wake'],
   ['LIGHT', 'light'],
   ['DEEP', 'deep'],
@@ -26,15 +26,12 @@ const LEVEL_BY_STAGE_TYPE = new Map<string | undefined, SleepLevel>([
 
 const flagSchema = z.optional(z.boolean());
 
-const stageSchema = z.object({
-  startTime: instantSchema,
-  endTime: instantSchema,
-  type: z.optional(z.string()),
-});
+/** 90 nights have thousands of stages, so `buildSegments` validates them without a schema. */
+type UncheckedStage = { startTime?: unknown; endTime?: unknown; type?: unknown } | null;
 
 const sleepSchema = z.object({
   interval: createIntervalSchema(MAX_DAY_MINUTES),
-  stages: z.optional(z.array(stageSchema)),
+  stages: z.optional(z.custom<UncheckedStage[]>(Array.isArray)),
   summary: z.optional(sleepSummarySchema),
   // Responses have `mainSleep`; an example in the service's documentation has `main`.
   metadata: z.optional(
@@ -44,13 +41,13 @@ const sleepSchema = z.object({
 
 const sleepPointSchema = z.object({ ...sessionIdShape, sleep: sleepSchema });
 
-/** Clips the stages to the session. Omits those outside it and those of an unknown type. */
+/** Clips the stages to the session. Omits those that are invalid, of an unknown type or outside it. */
 function buildSegments({ interval, stages = [] }: z.output<typeof sleepSchema>): SleepSegment[] {
   const segments: SleepSegment[] = [];
   for (const stage of stages) {
-    const level = LEVEL_BY_STAGE_TYPE.get(stage.type);
-    const start = Math.max(stage.startTime, interval.startTime);
-    const end = Math.min(stage.endTime, interval.endTime);
+    const level = LEVEL_BY_STAGE_TYPE.get(stage?.type);
+    const start = Math.max(parseUtcTimestamp(stage?.startTime), interval.startTime);
+    const end = Math.min(parseUtcTimestamp(stage?.endTime), interval.endTime);
     if (level && end >= start) {
       segments.push({ start, level, seconds: Math.round((end - start) / 1000) });
     }

@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { MINUTES_PER_DAY } from '@/domain/dates';
+import { MINUTES_PER_DAY, type Instant } from '@/domain/dates';
 
 /** A local date lasts longer than 24 hours on a journey west. */
 export const MAX_DAY_MINUTES = 2 * MINUTES_PER_DAY;
@@ -52,6 +52,11 @@ export const instantSchema = z.pipe(
   z.iso.datetime({ offset: true }),
   z.transform<string, number>(Date.parse),
 );
+
+/** A faster `instantSchema` for long arrays. Returns NaN unless `value` is a UTC timestamp. */
+export function parseUtcTimestamp(value: unknown): Instant {
+  return typeof value === 'string' && value.endsWith('Z') ? Date.parse(value) : NaN;
+}
 
 const padDatePart = (part: number) => String(part).padStart(2, '0');
 
