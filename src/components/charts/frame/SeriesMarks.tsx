@@ -11,8 +11,8 @@ import { PLOT_MARGIN, PlotLayer } from './PlotLayer';
 /** gifted-charts mounts several views per value, so a longer series is drawn as an SVG path. */
 const MAX_GIFTED_VALUE_COUNT = 31;
 
-/** The fixed padding that gifted-charts leaves above its plot on every platform. */
-const GIFTED_TOP_PADDING = { line: 9, bar: 10 };
+/** gifted-charts draws a line this far above its nominal position, on every platform. */
+const GIFTED_LINE_OFFSET = 1;
 
 const BAR_RADIUS = 6;
 
@@ -58,18 +58,23 @@ export function LineMarks({ values, range, polylines, size, stroke }: LineMarksP
     );
   }
 
+  // The library clips at its bounds, so its plot includes the margin on all sides.
   const data = values.map((value) => ({
-    value: value === null ? undefined : getFraction(value, range) * size.height,
+    value: value === null ? undefined : getFraction(value, range) * size.height + PLOT_MARGIN,
   }));
   const width = size.width + 2 * PLOT_MARGIN;
+  const height = size.height + 2 * PLOT_MARGIN;
   return (
-    <View className="absolute" style={{ top: -GIFTED_TOP_PADDING.line, left: -PLOT_MARGIN, width }}>
+    <View
+      className="absolute"
+      style={{ top: GIFTED_LINE_OFFSET - PLOT_MARGIN, left: -PLOT_MARGIN, width }}
+    >
       <LineChart
         {...PLOT_ONLY_PROPS}
         data={data}
         width={width}
-        height={size.height}
-        maxValue={size.height}
+        height={height}
+        maxValue={height}
         initialSpacing={PLOT_MARGIN}
         spacing={size.width / (values.length - 1)}
         color={stroke}
@@ -109,21 +114,23 @@ export function BarMarks({ bars, highlightedIndex, size, fill }: BarMarksProps) 
     const isDimmed = highlightedIndex !== undefined && index !== highlightedIndex;
     return { value: bar?.height ?? 0, barStyle: { opacity: isDimmed ? DIMMED_BAR_OPACITY : 1 } };
   });
+  // `initialSpacing` pads the parent of an absolute view, which Yoga and CSS position differently.
   return (
-    <View className="absolute w-full" style={{ top: -GIFTED_TOP_PADDING.bar }}>
+    <View className="absolute right-0" style={{ left: firstColumn.x }}>
       <BarChart
         {...PLOT_ONLY_PROPS}
         data={data}
-        width={size.width}
+        width={size.width - firstColumn.x}
         height={size.height}
         maxValue={size.height}
         minHeight={0}
-        initialSpacing={firstColumn.x}
+        initialSpacing={0}
         spacing={2 * firstColumn.x}
         barWidth={firstColumn.width}
         barBorderRadius={Math.min(BAR_RADIUS, firstColumn.width / 2)}
         frontColor={fill}
-        disablePress
+        // Without a `pointerConfig`, the bars are wrapped in a focusable Pressable.
+        pointerConfig={{}}
       />
     </View>
   );

@@ -11,7 +11,7 @@ const MAX_INTERVAL_COUNT = 4;
 
 // Each list repeats at ten times its size. Steps are integers, so rounded labels stay distinct.
 const BASE_STEPS: Record<AxisSteps, number[]> = {
-  decimal: [1, 2, 2.5, 5],
+  decimal: [1, 2, 2.5, 4, 5],
   hours: [60, 120, 180, 240, 360],
 };
 
