@@ -1,6 +1,5 @@
 import {
   expandRange,
-  getUtcMidnight,
   HOUR_MS,
   listDates,
   MINUTE_MS,
@@ -8,17 +7,12 @@ import {
   toUtcDate,
   type Instant,
 } from '@/domain/dates';
-import type { Workout, ZoneMinutes } from '@/domain/records';
+import { clamp, computeSum } from '@/domain/statistics';
 import type { ActivityTotals, BandDay, BandHistory, BandSleep } from './band-history.types';
-import { clamp, sumBy } from './numbers';
+import { getInstantAtHour, sumWorkouts } from './band-records';
 
 const ACTIVE_HOURS = { start: 6, end: 22 };
 const DEFAULT_WAKE_HOUR = 8;
-
-/** Returns the instant of the wall-clock `hour`, which may be fractional, on `day`. */
-export function getInstantAtHour(day: Pick<BandDay, 'date' | 'offsetMin'>, hour: number): Instant {
-  return getUtcMidnight(day.date) + (Math.round(hour * 60) - day.offsetMin) * MINUTE_MS;
-}
 
 function getWakeTime(day: BandDay): Instant {
   const mainSleep = day.sleep.find((session) => session.isMain);
@@ -34,28 +28,28 @@ export function getWeighInTime(day: BandDay): Instant {
 export function getTotalsAt(day: BandDay, instant: Instant): ActivityTotals {
   if (instant < getInstantAtHour(day, 0)) return {};
   const elapsedHours = (instant - getInstantAtHour(day, ACTIVE_HOURS.start)) / HOUR_MS;
-  const fraction = Math.max(0, elapsedHours / (ACTIVE_HOURS.end - ACTIVE_HOURS.start));
-  if (fraction >= 1) return day.totals;
+  const fraction = clamp(elapsedHours / (ACTIVE_HOURS.end - ACTIVE_HOURS.start), 0, 1);
+  const allWorkouts = sumWorkouts(day.workouts);
+  const finishedWorkouts = sumWorkouts(day.workouts.filter(({ endUtc }) => endUtc <= instant));
+
+  function scaleTotal(total: number, ...workoutFields: (keyof typeof allWorkouts)[]): number {
+    const workoutPart = computeSum(workoutFields.map((field) => allWorkouts[field]));
+    const finishedPart = computeSum(workoutFields.map((field) => finishedWorkouts[field]));
+    return Math.min(total, Math.ceil(Math.max(0, total - workoutPart) * fraction) + finishedPart);
+  }
 
   const { steps, activeMin, zoneMin } = day.totals;
-  const finishedWorkouts = day.workouts.filter((workout) => workout.endUtc <= instant);
-  const scaleTotal = (total: number) => Math.floor(total * fraction);
-  const scaleZone = (totals: ZoneMinutes, zone: keyof ZoneMinutes) => {
-    const getMinutes = (workout: Workout) => workout.zoneMin?.[zone] ?? 0;
-    const otherMinutes = Math.max(0, totals[zone] - sumBy(day.workouts, getMinutes));
-    return Math.min(totals[zone], scaleTotal(otherMinutes) + sumBy(finishedWorkouts, getMinutes));
-  };
   return {
-    steps: steps && scaleTotal(steps),
+    steps: steps && scaleTotal(steps, 'steps'),
     activeMin: activeMin && {
       light: scaleTotal(activeMin.light),
-      moderate: scaleTotal(activeMin.moderate),
-      vigorous: scaleTotal(activeMin.vigorous),
+      moderate: scaleTotal(activeMin.moderate, 'fatBurn'),
+      vigorous: scaleTotal(activeMin.vigorous, 'cardio', 'peak'),
     },
     zoneMin: zoneMin && {
-      fatBurn: scaleZone(zoneMin, 'fatBurn'),
-      cardio: scaleZone(zoneMin, 'cardio'),
-      peak: scaleZone(zoneMin, 'peak'),
+      fatBurn: scaleTotal(zoneMin.fatBurn, 'fatBurn'),
+      cardio: scaleTotal(zoneMin.cardio, 'cardio'),
+      peak: scaleTotal(zoneMin.peak, 'peak'),
     },
   };
 }

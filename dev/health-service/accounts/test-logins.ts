@@ -1,4 +1,9 @@
+import type { LocalDate } from '@/domain/dates';
+import { getDateInZone } from '@/domain/time-zones';
+import { createGeneratedHistory } from '@dev/sample/generated-history';
 import type { Login } from './account.types';
+import { GENERATED_LOGINS } from './generated-logins';
+import { getNoonOffsetMin } from './noon-offset';
 
 export interface TestLoginOptions {
   /** The IANA time zone of the generated logins. Defaults to the process's. */
@@ -10,8 +15,22 @@ export interface TestLoginOptions {
 /** Returns the test logins, the default first. */
 export function createTestLogins({
   timeZone = Intl.DateTimeFormat().resolvedOptions().timeZone,
+  seed = 2,
 }: TestLoginOptions): Login[] {
+  const getOffsetMin = (date: LocalDate) => getNoonOffsetMin(date, timeZone);
+
+  const generatedLogins = GENERATED_LOGINS.map(({ describeHistory, ...login }): Login => ({
+    ...login,
+    openAccount(signedInAt) {
+      const signInDate = getDateInZone(signedInAt, timeZone);
+      const options = describeHistory({ signedInAt, signInDate, getOffsetMin });
+      const history = createGeneratedHistory({ seed, getOffsetMin, ...options });
+      return { id: login.id, timeZone, history };
+    },
+  }));
+
   return [
+    ...generatedLogins,
     {
       id: 'no-band',
       title: 'No band',

@@ -1,7 +1,6 @@
 import {
   DAY_MS,
   getUtcMidnight,
-  HOUR_MS,
   MINUTE_MS,
   MINUTES_PER_DAY,
   toLocalDate,
@@ -9,10 +8,10 @@ import {
   type LocalDate,
 } from '@/domain/dates';
 import type { Workout } from '@/domain/records';
-import { getZoneOffsetMin } from '@/domain/time-zones';
 import type { BandDay, BandSleep, HeartRateBlock } from '@dev/sample/band-history.types';
 import { getWearerEndTime, type Wearer, type WearerSleep, type WearerWorkout } from '../wearer';
 import type { Account, Login } from './account.types';
+import { getNoonOffsetMin } from './noon-offset';
 
 /** The display names whose exercise type is not the name itself. */
 const WORKOUT_TYPE_BY_NAME = new Map([
@@ -75,8 +74,7 @@ function indexDays(wearer: Wearer): Map<LocalDate, BandDay> {
   function ensureDay(date: LocalDate, offsetMin?: number): BandDay {
     const day = days.get(date) ?? {
       date,
-      offsetMin:
-        offsetMin ?? getZoneOffsetMin(getUtcMidnight(date) + 12 * HOUR_MS, wearer.timeZone),
+      offsetMin: offsetMin ?? getNoonOffsetMin(date, wearer.timeZone),
       sleep: [],
       workouts: [],
       totals: {},

@@ -1,7 +1,8 @@
 import { getUtcMidnight, HOUR_MS, MINUTE_MS, type Instant } from '@/domain/dates';
 import type { ZoneMinutes } from '@/domain/records';
 import type { BandDay, NightlyValues } from '@dev/sample/band-history.types';
-import { getInstantAtHour, getTotalsAt, getUploadedDay, getWeighInTime } from '@dev/sample/uploads';
+import { createRecordId, getInstantAtHour } from '@dev/sample/band-records';
+import { getTotalsAt, getUploadedDay, getWeighInTime } from '@dev/sample/uploads';
 import type { AccountSnapshot } from '../accounts/account.types';
 import { formatSleep } from './sleep-format';
 import {
@@ -79,13 +80,17 @@ export const listWeightPoints: PointLister = (day, { uploadTime }) => {
     sampleTime: formatSampleTime(time, offsetMin),
     weightGrams: Math.round(weightKg * 1000),
   };
-  return [{ id: `700000${time}`, time, offsetMin, value }];
+  return [{ id: createRecordId(time), time, offsetMin, value }];
 };
 
 /** One interval per hour from the band, and one from the phone for the same walks. */
 export const listStepPoints: PointLister = (day, { uploadTime }) => {
   const { offsetMin } = day;
-  const getStepsAt = (time: Instant) => getTotalsAt(day, Math.min(time, uploadTime)).steps ?? 0;
+  // The last hour includes a workout that ends after midnight.
+  const getStepsAt = (time: Instant) => {
+    const cutoff = time < getInstantAtHour(day, 24) ? Math.min(time, uploadTime) : uploadTime;
+    return getTotalsAt(day, cutoff).steps ?? 0;
+  };
   return Array.from({ length: 24 }, (_, hour) => getInstantAtHour(day, hour)).flatMap((time) => {
     const count = getStepsAt(time + HOUR_MS) - getStepsAt(time);
     if (count === 0) return [];

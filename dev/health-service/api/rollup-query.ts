@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { MINUTE_MS } from '@/domain/dates';
+import { computeMean } from '@/domain/statistics';
 import { readUploadedHeartRate } from '@dev/sample/uploads';
 import type { AccountSnapshot } from '../accounts/account.types';
 import type { HttpRequest } from '../http';
@@ -27,7 +28,7 @@ function summarizeHeartRate(bpm: number[]) {
   const readings = bpm.filter((reading) => reading > 0);
   if (readings.length === 0) return null;
   return {
-    beatsPerMinuteAvg: readings.reduce((total, reading) => total + reading) / readings.length,
+    beatsPerMinuteAvg: computeMean(readings),
     beatsPerMinuteMax: Math.max(...readings),
     beatsPerMinuteMin: Math.min(...readings),
   };

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@/domain/dates';
 import type { SleepLevel, SleepSegment } from '@/domain/records';
 import type { BandSleep } from '@dev/sample/band-history.types';
-import { sumBy } from '@dev/sample/numbers';
+import { sumLevelMinutes } from '@dev/sample/band-records';
 import { formatInstant, formatInt64, formatInterval, omitDefault, omitEmpty } from './wire-format';
 
 const STAGE_TYPES: Record<SleepLevel, string> = {
@@ -26,7 +26,7 @@ function formatStagesSummary(session: BandSleep) {
   });
   if (session.deepMin === null) {
     return CLASSIC_SUMMARY_LEVELS.filter((level) => listSegments(level).length > 0).map((level) =>
-      formatRow(level, sumBy(listSegments(level), (segment) => segment.seconds) / 60),
+      formatRow(level, sumLevelMinutes(session.stages, level)),
     );
   }
   return [

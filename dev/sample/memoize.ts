@@ -1,0 +1,8 @@
+export function memoizeByKey<Key, Value>(computeValue: (key: Key) => Value): (key: Key) => Value {
+  const cache = new Map<Key, Value>();
+  return (key) => {
+    const value = cache.get(key) ?? computeValue(key);
+    cache.set(key, value);
+    return value;
+  };
+}
