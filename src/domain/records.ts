@@ -69,6 +69,16 @@ export interface DailyValues {
   vo2max: number | null;
 }
 
+export const EMPTY_DAILY_VALUES: DailyValues = {
+  steps: null,
+  activeMin: null,
+  zoneMin: null,
+  restingHr: null,
+  hrvMs: null,
+  weightKg: null,
+  vo2max: null,
+};
+
 export type DailyField = keyof DailyValues;
 
 export interface DailyMetrics extends DailyValues {

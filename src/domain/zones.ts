@@ -1,5 +1,12 @@
 import type { ZoneMinutes } from './records';
+import { computeSum } from './statistics';
+
+export const ZONE_NAMES = ['fatBurn', 'cardio', 'peak'] as const;
+
+export function listZoneValues(zoneMin: ZoneMinutes): number[] {
+  return ZONE_NAMES.map((zone) => zoneMin[zone]);
+}
 
 export function sumZoneMinutes(zoneMin: ZoneMinutes): number {
-  return zoneMin.fatBurn + zoneMin.cardio + zoneMin.peak;
+  return computeSum(listZoneValues(zoneMin));
 }

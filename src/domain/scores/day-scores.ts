@@ -31,6 +31,16 @@ export interface ScoreValues {
   ageDeltaWeek: number | null;
 }
 
+export const EMPTY_SCORE_VALUES: ScoreValues = {
+  sleepScore: null,
+  sleepMin: null,
+  readiness: null,
+  strain: null,
+  stress: null,
+  ageEstimate: null,
+  ageDeltaWeek: null,
+};
+
 export interface DayScores extends ScoreValues {
   localDate: LocalDate;
   /** True while time alone can still change the scores. */

@@ -50,7 +50,8 @@ export function scoreStress(
   const minutes = sliceHeartRate(heartRateDays, timeWindow);
   const readings = minutes.filter(isPresent);
   const coverage = { windowMin: minutes.length, readingCount: readings.length };
-  if (100 * readings.length < STRESS_FORMULA.minCoveragePct * minutes.length) {
+  const requiredCount = Math.max(1, (STRESS_FORMULA.minCoveragePct * minutes.length) / 100);
+  if (readings.length < requiredCount) {
     return { value: null, absence: { reason: 'insufficientHeartRate', ...coverage } };
   }
   if (restingHr === null) {
