@@ -1,0 +1,14 @@
+import { DAY_MS, MINUTE_MS } from '@/domain/dates';
+
+const MAX_BACKOFF_MS = 30 * MINUTE_MS;
+
+/** Keeps one absurd `Retry-After` header from stopping sync permanently. */
+const MAX_RETRY_AFTER_MS = DAY_MS;
+
+/** Returns 1, 2, 4, 8, 16, 30, 30 … minutes for `failureCount` from 1, or a longer `retryAfterMs`. */
+export function getBackoffDelayMs(failureCount: number, retryAfterMs: number): number {
+  return Math.max(
+    Math.min(2 ** (failureCount - 1) * MINUTE_MS, MAX_BACKOFF_MS),
+    Math.min(retryAfterMs, MAX_RETRY_AFTER_MS),
+  );
+}

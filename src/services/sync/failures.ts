@@ -1,0 +1,38 @@
+import { HealthError, type HealthErrorKind } from '@/services/health/health-error';
+import type { ReadFailure, ReadSubject, SyncProblem, SyncRun } from './sync.types';
+
+/** These affect every request, so they end the run. Any other failure skips one data type. */
+const FATAL_PROBLEMS = ['expired', 'revoked', 'accountNotLinked', 'rateLimited'] as const;
+
+const PROBLEMS_BY_PRIORITY = [...FATAL_PROBLEMS, 'unavailable', 'offline', 'malformed'] as const;
+
+function includesKind(failures: readonly ReadFailure[], kind: HealthErrorKind): boolean {
+  return failures.some((failure) => failure.error.kind === kind);
+}
+
+export function selectProblem(failures: readonly ReadFailure[]): SyncProblem | null {
+  return PROBLEMS_BY_PRIORITY.find((kind) => includesKind(failures, kind)) ?? null;
+}
+
+export function canContinue(run: SyncRun): boolean {
+  return !run.signal.aborted && !FATAL_PROBLEMS.some((kind) => includesKind(run.failures, kind));
+}
+
+export function findFailureKind(run: SyncRun, subject: ReadSubject): HealthErrorKind | undefined {
+  return run.failures.find((failure) => failure.subject === subject)?.error.kind;
+}
+
+/** Awaits `request`. A `HealthError` is added to `run.failures` and gives undefined. */
+export async function captureFailure<Result>(
+  run: SyncRun,
+  subject: ReadSubject,
+  request: Promise<Result>,
+): Promise<Result | undefined> {
+  try {
+    return await request;
+  } catch (error) {
+    if (!(error instanceof HealthError)) throw error;
+    run.failures.push({ subject, error });
+    return undefined;
+  }
+}
