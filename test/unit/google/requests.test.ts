@@ -61,6 +61,13 @@ test('heart rate sends no request for a future range', async () => {
   ).toBeUndefined();
 });
 
+test('requests opt out of cookies and the HTTP cache', async () => {
+  expect(await captureRequest('sleep')).toMatchObject({
+    credentials: 'omit',
+    headers: { 'Cache-Control': 'no-store' },
+  });
+});
+
 test('fetchDay sends one request per type', async () => {
   const { source, controller, apiRequests } = createHarness();
   const reads = source.fetchDay('2027-01-08', DATA_TYPES, controller.signal);

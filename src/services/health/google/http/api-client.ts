@@ -28,7 +28,11 @@ export function createApiClient({ apiUrl, transport, tokenManager }: ApiClientOp
     const query = new URLSearchParams({ ...(method === 'GET' && params), prettyPrint: 'false' });
     const url = `${apiUrl}/users/me/${path}?${query.toString()}`;
     const body = method === 'POST' ? JSON.stringify(params) : undefined;
-    const headers: Record<string, string> = { Authorization: `Bearer ${token}` };
+    const headers: Record<string, string> = {
+      Authorization: `Bearer ${token}`,
+      // The native HTTP clients have a disk cache, which deleting the app's data does not clear.
+      'Cache-Control': 'no-store',
+    };
     if (body) headers['Content-Type'] = 'application/json';
     const response = await transport.sendRequest({ url, method, headers, body }, signal);
     return parseApiResponse(response, path);
