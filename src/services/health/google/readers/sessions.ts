@@ -1,10 +1,13 @@
 import * as z from 'zod/mini';
-import { MINUTE_MS, type Instant } from '@/domain/dates';
+import { MINUTE_MS, type Instant, type LocalDate } from '@/domain/dates';
 import { getZoneOffsetMin } from '@/domain/time-zones';
+import { collectRecords, type PointResult } from './collect-records';
+import type { Reader } from './reader.types';
+import { buildDateFilter, buildReconcileRequest } from './requests';
 import { instantSchema, offsetSchema, resourceIdSchema } from './wire-schemas';
 
 /** The largest page of sleep or exercise sessions. */
-export const SESSION_PAGE_SIZE = 25;
+const SESSION_PAGE_SIZE = 25;
 
 /** `reconcile` identifies a point by `dataPointName`, and `list` by `name`. */
 export const sessionIdShape = {
@@ -50,5 +53,23 @@ export function getIntervalOffsets(interval: Interval, timeZone: string) {
   return {
     startOffsetMin: startUtcOffset ?? endUtcOffset ?? getZoneOffsetMin(startTime, timeZone),
     endOffsetMin: endUtcOffset ?? startUtcOffset ?? getZoneOffsetMin(endTime, timeZone),
+  };
+}
+
+/** The service filters sleep only by its end, and exercise only by its start. */
+export function createSessionReader<Session extends { id: string; localDate: LocalDate }>(
+  dataType: 'sleep' | 'exercise',
+  filterField: 'civil_start_time' | 'civil_end_time',
+  parsePoint: (input: unknown, timeZone: string) => PointResult<Session>,
+): Reader<Session> {
+  return {
+    buildRequest({ range }) {
+      const filter = buildDateFilter(`${dataType}.interval.${filterField}`, range);
+      return buildReconcileRequest(dataType, filter, SESSION_PAGE_SIZE);
+    },
+    parsePoints(points, { range, timeZone }) {
+      const results = points.map((point) => parsePoint(point, timeZone));
+      return collectRecords(results, range);
+    },
   };
 }

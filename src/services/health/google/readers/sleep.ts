@@ -1,15 +1,13 @@
 import * as z from 'zod/mini';
 import { toLocalDate } from '@/domain/dates';
 import type { SleepLevel, SleepSegment, SleepSession } from '@/domain/records';
-import { collectRecords, REJECTED_POINT, type PointResult } from './collect-records';
-import type { Reader } from './reader.types';
-import { buildDateFilter, buildReconcileRequest } from './requests';
+import { REJECTED_POINT, type PointResult } from './collect-records';
 import {
   createIntervalSchema,
+  createSessionReader,
   getIntervalMinutes,
   getIntervalOffsets,
   getSessionId,
-  SESSION_PAGE_SIZE,
   sessionIdShape,
 } from './sessions';
 import { parseSleepMinutes, sleepSummarySchema } from './sleep-summary';
@@ -79,13 +77,4 @@ function parseSleepPoint(input: unknown, timeZone: string): PointResult<SleepSes
   return { record, isRejected: minutes.isRejected || record.stages.length < stages.length };
 }
 
-export const sleepReader: Reader<SleepSession> = {
-  buildRequest({ range }) {
-    const filter = buildDateFilter('sleep.interval.civil_end_time', range);
-    return buildReconcileRequest('sleep', filter, SESSION_PAGE_SIZE);
-  },
-  parsePoints(points, { range, timeZone }) {
-    const results = points.map((point) => parseSleepPoint(point, timeZone));
-    return collectRecords(results, range);
-  },
-};
+export const sleepReader = createSessionReader('sleep', 'civil_end_time', parseSleepPoint);

@@ -1,15 +1,13 @@
 import * as z from 'zod/mini';
 import { MINUTES_PER_DAY, toLocalDate } from '@/domain/dates';
 import type { Workout, ZoneMinutes } from '@/domain/records';
-import { collectRecords, REJECTED_POINT, type PointResult } from './collect-records';
-import type { Reader } from './reader.types';
-import { buildDateFilter, buildReconcileRequest } from './requests';
+import { REJECTED_POINT, type PointResult } from './collect-records';
 import {
   createIntervalSchema,
+  createSessionReader,
   getIntervalMinutes,
   getIntervalOffsets,
   getSessionId,
-  SESSION_PAGE_SIZE,
   sessionIdShape,
 } from './sessions';
 import {
@@ -86,13 +84,8 @@ function parseExercisePoint(input: unknown, timeZone: string): PointResult<Worko
   return { record, isRejected: false };
 }
 
-export const workoutsReader: Reader<Workout> = {
-  buildRequest({ range }) {
-    const filter = buildDateFilter('exercise.interval.civil_start_time', range);
-    return buildReconcileRequest('exercise', filter, SESSION_PAGE_SIZE);
-  },
-  parsePoints(points, { range, timeZone }) {
-    const results = points.map((point) => parseExercisePoint(point, timeZone));
-    return collectRecords(results, range);
-  },
-};
+export const workoutsReader = createSessionReader(
+  'exercise',
+  'civil_start_time',
+  parseExercisePoint,
+);
