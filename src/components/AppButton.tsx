@@ -1,39 +1,32 @@
 import { Button } from 'heroui-native/button';
 import type { LucideIcon } from 'lucide-react-native';
 import { useRef } from 'react';
-import { tv } from 'tailwind-variants';
+import { StyleSheet } from 'react-native';
 import { usePalette } from '@/theme/PaletteProvider';
 import { AppSpinner } from './AppSpinner';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
-const getButtonClasses = tv({
-  base: 'h-auto gap-2 rounded-4xl py-2 active:opacity-80',
-  variants: {
-    variant: {
-      primary: 'bg-accent',
-      secondary: 'bg-default',
-      danger: 'bg-danger-fill',
-      quiet: 'bg-transparent',
-      quietDanger: 'bg-transparent',
-    },
-    isCompact: { true: 'min-h-11 px-5', false: 'min-h-13 px-6' },
-  },
-});
-
-const CONTENT_COLORS = {
-  primary: 'onAccent',
-  secondary: 'foreground',
-  danger: 'onAccent',
-  quiet: 'link',
-  quietDanger: 'danger',
+const VARIANT_COLORS = {
+  primary: { fill: 'accent', color: 'onAccent' },
+  secondary: { fill: 'raised', color: 'foreground' },
+  danger: { fill: 'dangerFill', color: 'onAccent' },
+  quiet: { fill: null, color: 'link' },
+  quietDanger: { fill: null, color: 'danger' },
 } as const;
+
+/** Replaces the fixed height of `Button`, so that a label can wrap at large text sizes. */
+const styles = StyleSheet.create({
+  base: { height: 'auto', paddingVertical: 8, paddingHorizontal: 20, borderRadius: 32 },
+  regular: { minHeight: 52 },
+  compact: { minHeight: 44 },
+});
 
 export interface ButtonAction {
   label: string;
   /** If it returns a promise, further presses are ignored until that promise settles. */
   onPress: () => unknown;
-  variant?: keyof typeof CONTENT_COLORS;
+  variant?: keyof typeof VARIANT_COLORS;
   icon?: LucideIcon;
   isBusy?: boolean;
 }
@@ -51,12 +44,12 @@ export function AppButton({
   icon,
   isBusy,
   isDisabled,
-  isCompact = false,
+  isCompact,
   className,
 }: AppButtonProps) {
   const palette = usePalette();
   const isPressPending = useRef(false);
-  const color = CONTENT_COLORS[variant];
+  const { fill, color } = VARIANT_COLORS[variant];
 
   async function handlePress() {
     if (isPressPending.current) return;
@@ -74,7 +67,12 @@ export function AppButton({
       aria-busy={isBusy}
       isDisabled={isDisabled || isBusy}
       onPress={handlePress}
-      className={getButtonClasses({ variant, isCompact, className })}
+      className={className}
+      style={[
+        styles.base,
+        isCompact ? styles.compact : styles.regular,
+        { backgroundColor: fill ? palette[fill] : 'transparent' },
+      ]}
     >
       {isBusy ? <AppSpinner color={color} size="sm" /> : icon && <Icon icon={icon} color={color} />}
       <AppText

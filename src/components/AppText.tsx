@@ -1,6 +1,9 @@
 import { Text, type TextProps } from 'react-native';
 import { tv, type VariantProps } from 'tailwind-variants';
 
+const MAX_FONT_SCALE = 2;
+const LIMITED_FONT_SCALE = 1.3;
+
 const getTextClasses = tv({
   variants: {
     variant: {
@@ -20,17 +23,32 @@ const getTextClasses = tv({
       danger: 'text-danger',
       inverse: 'text-accent-foreground',
     },
+    /** For text in a confined space, such as a header, which must leave room for the content. */
+    hasScaleLimit: { true: '' },
   },
+  // The px bounds apply LIMITED_FONT_SCALE where text scales through rem.
+  compoundVariants: [
+    {
+      hasScaleLimit: true,
+      variant: 'pageTitle',
+      class: 'text-[min(2.125rem,44px)] leading-[1.18]',
+    },
+    { hasScaleLimit: true, variant: 'headline', class: 'text-[min(1.5rem,31px)] leading-[1.33]' },
+    { hasScaleLimit: true, variant: 'title', class: 'text-[min(1.25rem,26px)] leading-[1.3]' },
+    { hasScaleLimit: true, variant: 'label', class: 'text-[min(1.0625rem,22px)] leading-[1.4]' },
+    { hasScaleLimit: true, variant: 'control', class: 'text-[min(0.9375rem,20px)] leading-[1.33]' },
+    { hasScaleLimit: true, variant: 'caption', class: 'text-[min(0.875rem,18px)] leading-[1.43]' },
+  ],
   defaultVariants: { variant: 'body', tone: 'default' },
 });
 
 type AppTextProps = TextProps & VariantProps<typeof getTextClasses>;
 
-export function AppText({ variant, tone, className, ...textProps }: AppTextProps) {
+export function AppText({ variant, tone, hasScaleLimit, className, ...textProps }: AppTextProps) {
   return (
     <Text
-      maxFontSizeMultiplier={2}
-      className={getTextClasses({ variant, tone, className })}
+      maxFontSizeMultiplier={hasScaleLimit ? LIMITED_FONT_SCALE : MAX_FONT_SCALE}
+      className={getTextClasses({ variant, tone, hasScaleLimit, className })}
       {...textProps}
     />
   );

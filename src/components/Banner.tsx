@@ -22,7 +22,7 @@ export function Banner({ icon, text, tone = 'neutral', action }: BannerProps) {
     <View role="status" aria-live="polite" className={getBannerClasses({ tone })}>
       <View className="min-h-11 max-w-full flex-row items-center gap-2 py-1.5">
         <Icon icon={icon} size={18} />
-        <AppText variant="control" className="shrink">
+        <AppText variant="control" hasScaleLimit className="shrink">
           {text}
         </AppText>
       </View>
@@ -32,7 +32,7 @@ export function Banner({ icon, text, tone = 'neutral', action }: BannerProps) {
           onPress={() => action.onPress()}
           className="ml-auto min-h-11 min-w-11 justify-center active:opacity-60"
         >
-          <AppText variant="control" tone="link">
+          <AppText variant="control" hasScaleLimit tone="link">
             {action.label}
           </AppText>
         </Pressable>

@@ -7,7 +7,7 @@ const getCardClasses = tv({
   variants: { isPressable: { true: 'active:opacity-70' } },
 });
 
-interface CardProps extends PropsWithChildren {
+export interface CardProps extends PropsWithChildren {
   /** Makes the card one screen-reader stop with this sentence. Omit it if the card holds controls. */
   spokenLabel?: string;
   onPress?: () => void;

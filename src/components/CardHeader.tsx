@@ -51,23 +51,3 @@ export function CardHeader({
     </View>
   );
 }
-
-/** The header of a half-width card. A title that does not fit beside the badge moves below it. */
-export function TileHeader({
-  title,
-  icon,
-  color,
-}: {
-  title: string;
-  icon: LucideIcon;
-  color: ColorName;
-}) {
-  return (
-    <View className="flex-row flex-wrap items-center gap-x-2.5 gap-y-1">
-      <IconBadge icon={icon} color={color} />
-      <AppText role="heading" variant="label" className="max-w-full">
-        {title}
-      </AppText>
-    </View>
-  );
-}

@@ -42,7 +42,12 @@ export function Figure({ value, unit, size = 'sm', tone, className }: FigureProp
         {value}
       </AppText>
       {unit ? (
-        <AppText tone={tone === 'inverse' ? 'inverse' : 'muted'} className="max-w-full font-medium">
+        <AppText
+          variant="label"
+          hasScaleLimit
+          tone={tone === 'inverse' ? 'inverse' : 'muted'}
+          className="max-w-full font-medium"
+        >
           {unit}
         </AppText>
       ) : null}

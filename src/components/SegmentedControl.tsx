@@ -41,7 +41,7 @@ export function SegmentedControl<Value extends ChoiceValue>({
             className="grow rounded-3xl py-1 active:opacity-60"
           >
             <View className={getThumbClasses({ isSelected, isCompact })}>
-              <AppText variant="control" tone={isSelected ? 'default' : 'muted'}>
+              <AppText variant="control" hasScaleLimit tone={isSelected ? 'default' : 'muted'}>
                 {option.label}
               </AppText>
             </View>

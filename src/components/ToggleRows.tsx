@@ -2,6 +2,7 @@ import { Checkbox } from 'heroui-native/checkbox';
 import { Switch } from 'heroui-native/switch';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { usePalette } from '@/theme/PaletteProvider';
 import { ListRowContent, type RowLabelProps } from './ListRowContent';
 
 interface ToggleProps extends RowLabelProps {
@@ -10,14 +11,22 @@ interface ToggleProps extends RowLabelProps {
 }
 
 export function SwitchRow(props: ToggleProps) {
+  const palette = usePalette();
   return (
     <ToggleRow role="switch" {...props}>
-      <Switch role="none" tabIndex={-1} isSelected={props.value} isDisabled={props.isDisabled} />
+      <Switch
+        animation={{ backgroundColor: { value: [palette.muted, palette.accent] } }}
+        role="none"
+        tabIndex={-1}
+        isSelected={props.value}
+        isDisabled={props.isDisabled}
+      />
     </ToggleRow>
   );
 }
 
 export function CheckboxRow(props: ToggleProps) {
+  const palette = usePalette();
   return (
     <ToggleRow role="checkbox" {...props}>
       <Checkbox
@@ -26,7 +35,7 @@ export function CheckboxRow(props: ToggleProps) {
         variant="secondary"
         isSelected={props.value}
         isDisabled={props.isDisabled}
-        className={props.value ? undefined : 'border-2 border-muted'}
+        style={{ borderWidth: props.value ? 0 : 2, borderColor: palette.muted }}
       />
     </ToggleRow>
   );

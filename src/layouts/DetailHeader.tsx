@@ -26,11 +26,11 @@ export function DetailHeader({ title, subtitle, trailing }: DetailHeaderProps) {
     <HeaderSlab className="gap-2">
       <IconButton icon={ChevronLeft} label="Back" onPress={goBack} />
       <View className="flex-1">
-        <AppText role="heading" className="text-center font-bold text-[1.1875rem] leading-[1.5rem]">
+        <AppText role="heading" variant="title" hasScaleLimit className="text-center">
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="caption" tone="muted" className="text-center">
+          <AppText variant="caption" hasScaleLimit tone="muted" className="text-center">
             {subtitle}
           </AppText>
         ) : null}

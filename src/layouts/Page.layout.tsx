@@ -60,7 +60,7 @@ export function Page({
           {reachesBottomEdge && <View className="-mt-3 pb-safe" />}
         </ScrollView>
       ) : (
-        <View className="flex-1">{children}</View>
+        <View className={cn('flex-1', reachesBottomEdge && 'pb-safe')}>{children}</View>
       )}
       {footer ? (
         <View className={cn('gap-2 px-4 pt-3', hasTabBar ? 'pb-3' : 'pb-safe-or-4')}>{footer}</View>

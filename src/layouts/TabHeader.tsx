@@ -12,13 +12,7 @@ interface TabHeaderProps {
 export function TabHeader({ title, trailing }: TabHeaderProps) {
   return (
     <HeaderSlab>
-      {/* The title is already twice the size of body text, so it keeps its size. */}
-      <AppText
-        role="heading"
-        variant="pageTitle"
-        allowFontScaling={false}
-        className="flex-1 text-[34px] leading-[42px]"
-      >
+      <AppText role="heading" variant="pageTitle" hasScaleLimit className="flex-1">
         {title}
       </AppText>
       <View className="flex-row gap-2">{trailing}</View>

@@ -10,6 +10,7 @@ export const PALETTE_VARIABLES = {
   onAccent: '--color-accent-foreground',
   link: '--color-link',
   danger: '--color-danger',
+  dangerFill: '--color-danger-fill',
   sleep: '--color-sleep',
   readiness: '--color-readiness',
   strain: '--color-strain',

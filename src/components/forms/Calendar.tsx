@@ -43,7 +43,13 @@ export function Calendar(props: CalendarProps) {
           isDisabled={monthStart <= firstMonthStart}
           onPress={() => moveByMonths(-1)}
         />
-        <AppText role="heading" aria-live="polite" variant="label" className="flex-1 text-center">
+        <AppText
+          role="heading"
+          aria-live="polite"
+          variant="label"
+          hasScaleLimit
+          className="flex-1 text-center"
+        >
           {formatMonthYear(monthStart)}
         </AppText>
         <IconButton

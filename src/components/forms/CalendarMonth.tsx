@@ -30,7 +30,8 @@ export function CalendarMonth({
         {weekdayNames.map((name) => (
           <AppText
             key={name}
-            variant="footnote"
+            variant="caption"
+            hasScaleLimit
             tone="muted"
             className="flex-1 text-center font-medium"
           >
@@ -77,7 +78,7 @@ function CalendarDay({ date, isSelected, isDisabled, onPress }: CalendarDayProps
       className="flex-1 items-center active:opacity-50"
     >
       <View className={getDayClasses({ isSelected, isDisabled })}>
-        <AppText variant="control" tone={isSelected ? 'inverse' : 'default'}>
+        <AppText variant="control" hasScaleLimit tone={isSelected ? 'inverse' : 'default'}>
           {dayOfMonth}
         </AppText>
       </View>

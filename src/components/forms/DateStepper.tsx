@@ -38,7 +38,7 @@ export function DateStepper({
         onPress={() => onOpenCalendar()}
         className="min-h-11 shrink grow justify-center active:opacity-60"
       >
-        <AppText variant="control" className="text-center font-bold xs:text-base">
+        <AppText variant="control" hasScaleLimit className="-mx-2 text-center font-bold">
           {label}
         </AppText>
       </Pressable>

@@ -1,16 +1,14 @@
 import { Portal } from 'heroui-native/portal';
-import { useEffect, useId, useState } from 'react';
+import { useId } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { cn } from 'tailwind-variants';
 import { AppButton, type ButtonAction } from '../AppButton';
 import { AppText } from '../AppText';
 import { useOverlayRegistration } from './OverlayStack';
+import { useAcceptsInput } from './useAcceptsInput';
 
 const FADE_IN = FadeIn.duration(150);
-
-/** The second press of a double press on the opening control must not answer the dialog. */
-const INPUT_DELAY_MS = 300;
 
 interface DialogContentProps {
   title: string;
@@ -42,7 +40,7 @@ function DialogContent({
   onCancel,
   cancelLabel = 'Cancel',
 }: DialogContentProps) {
-  const [acceptsInput, setAcceptsInput] = useState(false);
+  const acceptsInput = useAcceptsInput();
   const isBusy = actions.some((action) => action.isBusy);
 
   function requestCancel() {
@@ -50,11 +48,6 @@ function DialogContent({
   }
 
   useOverlayRegistration(requestCancel);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setAcceptsInput(true), INPUT_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
 
   return (
     <Animated.View entering={FADE_IN} style={StyleSheet.absoluteFill}>
@@ -64,10 +57,10 @@ function DialogContent({
           aria-modal
           aria-label={title}
           onAccessibilityEscape={requestCancel}
-          className="w-full max-w-96 shrink overflow-hidden rounded-4xl bg-overlay"
+          className="w-full max-w-96 shrink overflow-hidden rounded-4xl border border-separator bg-overlay"
         >
           <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-2 p-5">
-            <AppText role="heading" variant="title" className="px-1 pt-1">
+            <AppText role="heading" variant="headline" hasScaleLimit className="px-1 pt-1">
               {title}
             </AppText>
             <AppText tone="muted" className="px-1">

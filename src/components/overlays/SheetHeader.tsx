@@ -22,10 +22,16 @@ export function SheetHeader({ title, handlesSwipe, onClose }: SheetHeaderProps) 
 
   return (
     <GestureDetector gesture={swipeDown}>
-      <View collapsable={false} className="gap-2 px-4 pt-2.5 pb-2">
+      <View collapsable={false} className="gap-2 px-4 pt-2.5 pb-2 select-none">
         <View className="h-1.25 w-10 self-center rounded-full bg-separator" />
         <View className="flex-row items-center gap-3">
-          <AppText role="heading" variant="headline" numberOfLines={2} className="flex-1">
+          <AppText
+            role="heading"
+            variant="headline"
+            hasScaleLimit
+            numberOfLines={2}
+            className="flex-1"
+          >
             {title}
           </AppText>
           <IconButton icon={X} label="Close" onPress={onClose} />

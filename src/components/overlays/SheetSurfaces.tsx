@@ -1,9 +1,8 @@
 import type { BottomSheetBackdropProps, BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import { Pressable, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
-
-/** `animatedIndex` runs from -1 (closed) to 0 (open). */
-const MIN_OPEN_INDEX = -0.001;
+import { cn } from 'tailwind-variants';
+import { useAcceptsInput } from './useAcceptsInput';
 
 export function SheetBackground({ style }: BottomSheetBackgroundProps) {
   return <View style={style} className="pointer-events-none rounded-t-4xl bg-overlay" />;
@@ -15,22 +14,18 @@ export function SheetBackdrop({
   style,
   onPress,
 }: BottomSheetBackdropProps & { onPress: () => void }) {
+  const acceptsInput = useAcceptsInput();
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: interpolate(animatedIndex.get(), [-1, 0], [0, 1], 'clamp'),
   }));
-
-  function handlePress() {
-    // The second press of a double press on the opening control arrives during the animation.
-    if (animatedIndex.get() >= MIN_OPEN_INDEX) onPress();
-  }
 
   return (
     <Animated.View aria-hidden style={[style, fadeStyle]}>
       <Pressable
         testID="sheet-backdrop"
         tabIndex={-1}
-        onPress={handlePress}
-        className="flex-1 bg-backdrop"
+        onPress={onPress}
+        className={cn('flex-1 bg-backdrop select-none', !acceptsInput && 'pointer-events-none')}
       />
     </Animated.View>
   );

@@ -10,7 +10,7 @@ const TOAST_CONFIG: ToastConfig = {
   info: ({ text1, isVisible }) =>
     isVisible && (
       <View role="alert" className="pointer-events-none mx-4 rounded-3xl bg-foreground px-5 py-3">
-        <AppText variant="control" className="text-center text-background">
+        <AppText variant="control" hasScaleLimit className="text-center text-background">
           {text1}
         </AppText>
       </View>
