@@ -9,6 +9,9 @@ import type { Random } from './random';
 const ZONE_FLOOR_BPM = { fatBurn: 108, cardio: 140, peak: 160 };
 const START_BPM = 84;
 
+/** Between the usual hours of workouts and naps. */
+const BRISK_WALK_HOURS = [9.3, 14, 16.6, 19.7];
+
 /** Heart rate oscillates by `swingBpm` around `meanBpm`, as hills or sets make it. */
 const WORKOUT_PROFILES = {
   running: { name: 'Run', meanMin: 36, meanBpm: 144, swingBpm: 15 },
@@ -81,8 +84,8 @@ export function generateBriskWalks(
   day: Pick<BandDay, 'date' | 'offsetMin'>,
   random: Random,
 ): HeartRateBlock[] {
-  return [random.drawNumber(16.45, 16.55), random.drawNumber(19.5, 19.8)].map((hour) => ({
-    start: getInstantAtHour(day, hour),
+  return BRISK_WALK_HOURS.filter(() => random.drawBoolean(0.6)).map((hour) => ({
+    start: getInstantAtHour(day, random.drawNormal(hour, 0.04)),
     bpm: Uint8Array.from(
       { length: random.drawInteger(2, 9) },
       () => ZONE_FLOOR_BPM.fatBurn + random.drawInteger(0, 8),

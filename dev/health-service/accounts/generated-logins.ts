@@ -94,7 +94,7 @@ export const GENERATED_LOGINS: GeneratedLogin[] = [
   {
     id: 'traveler',
     title: 'Traveler',
-    description: 'Two night flights and a split night in the last week',
+    description: 'Two night flights and a split night',
     describeHistory: describeTrip,
   },
   {
