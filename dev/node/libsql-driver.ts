@@ -18,6 +18,8 @@ export function openLibsqlDriver(filePath = ':memory:'): SqlDriver {
       return [];
     },
     async close() {
+      // libsql closes only once its statements are collected, which can leave rows in the WAL file.
+      if (connection.open) connection.exec('PRAGMA wal_checkpoint(TRUNCATE)');
       connection.close();
     },
   };
