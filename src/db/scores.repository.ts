@@ -1,7 +1,6 @@
 import { desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { listDates, mergeRanges, type DateRange, type LocalDate } from '@/domain/dates';
-import { EMPTY_DAILY_VALUES } from '@/domain/records';
-import { EMPTY_SCORE_VALUES, type DayScores, type DaySummary } from '@/domain/scores/day-scores';
+import { createEmptySummary, type DayScores, type DaySummary } from '@/domain/scores/day-scores';
 import type { Orm } from './database.types';
 import { dailyMetrics, scores, staleScores } from './schema/history';
 import { isWithin, upsertRows } from './statements';
@@ -31,8 +30,7 @@ export async function readDaySummaries(orm: Orm, range: DateRange): Promise<DayS
     .where(isWithin(dailyMetrics.localDate, range));
   const rowsByDate = new Map(rows.map((row) => [row.localDate, row]));
   return listDates(range).map(
-    (localDate) =>
-      rowsByDate.get(localDate) ?? { localDate, ...EMPTY_DAILY_VALUES, ...EMPTY_SCORE_VALUES },
+    (localDate) => rowsByDate.get(localDate) ?? createEmptySummary(localDate),
   );
 }
 

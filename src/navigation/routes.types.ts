@@ -9,20 +9,17 @@ export type TabRoutes = {
   Settings: undefined;
 };
 
-export type RootRoutes = {
+/** The screens that detail a metric on the selected day. */
+export type DetailRoute =
+  'Sleep' | 'Readiness' | 'Stress' | 'Activity' | 'Heart' | 'Weight' | 'FitnessAge';
+
+export type RootRoutes = Record<DetailRoute, undefined> & {
   Welcome: undefined;
   Setup: undefined;
   FirstSync: undefined;
   Main: NavigatorScreenParams<TabRoutes> | undefined;
-  Sleep: undefined;
   SleepBalanceInfo: undefined;
-  Readiness: undefined;
-  Stress: undefined;
-  Activity: undefined;
   Workout: { workoutId: string };
-  Heart: undefined;
-  Weight: undefined;
-  FitnessAge: undefined;
   ScoreInfo: { kind: ScoreKind };
   ShareCard: undefined;
   Patterns: undefined;

@@ -1,6 +1,11 @@
 import { BASELINE_DAY_COUNT } from '../baselines';
 import { addDays, getTrailingRange, isInRange, type LocalDate } from '../dates';
-import type { DailyMetrics, Demographics, HeartRateDay } from '../records';
+import {
+  EMPTY_DAILY_VALUES,
+  type DailyMetrics,
+  type Demographics,
+  type HeartRateDay,
+} from '../records';
 import type { SleepDay } from '../sleep/sleep-days';
 import { scoreAge, type AgeExplanation } from './age-score';
 import { scoreReadiness, type ReadinessExplanation } from './readiness-score';
@@ -31,7 +36,7 @@ export interface ScoreValues {
   ageDeltaWeek: number | null;
 }
 
-export const EMPTY_SCORE_VALUES: ScoreValues = {
+const EMPTY_SCORE_VALUES: ScoreValues = {
   sleepScore: null,
   sleepMin: null,
   readiness: null,
@@ -51,6 +56,10 @@ export interface DayScores extends ScoreValues {
 
 /** Everything about one date that a metric can read. */
 export interface DaySummary extends DailyMetrics, ScoreValues {}
+
+export function createEmptySummary(localDate: LocalDate): DaySummary {
+  return { localDate, ...EMPTY_DAILY_VALUES, ...EMPTY_SCORE_VALUES };
+}
 
 /** The records around the scored dates. `getInputRanges` gives the ranges to load. */
 export interface ScoringContext {

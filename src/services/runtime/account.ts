@@ -25,7 +25,7 @@ export interface Account {
   readonly isFirstSync: Observable<boolean>;
   endFirstSync(): void;
   /**
-   * Signs in and starts a sync. Resolves to false on cancel and rejects with a `HealthError`.
+   * Signs in, or joins the sign-in under way, and starts a sync. Resolves to false on cancel.
    * `confirmReplace` is asked before another account's stored history is deleted.
    */
   connect(confirmReplace: () => Promise<boolean>): Promise<boolean>;
@@ -48,6 +48,7 @@ export function createAccount(dependencies: AccountDependencies): Account {
   const { device, healthProvider } = dependencies.services;
   const { database, sync } = dependencies.userDataset;
   const isFirstSync = createObservable(false);
+  let activeSignIn: Promise<boolean> | null = null;
 
   async function tryRevoke(tokens: Tokens | null): Promise<boolean> {
     try {
@@ -79,33 +80,37 @@ export function createAccount(dependencies: AccountDependencies): Account {
     await tokenStore.save(tokens);
   }
 
+  async function signIn(confirmReplace: () => Promise<boolean>): Promise<boolean> {
+    const authorization = await source.authorize(SCOPES);
+    if (!authorization) return false;
+
+    const accountHash = computeSha256(authorization.accountId);
+    const storedHash = (await readProfile(database.reader)).accountHash;
+    const isOtherAccount = storedHash !== null && storedHash !== accountHash;
+    const needsConfirmation = isOtherAccount && (await findFirstDataDate(database.reader)) !== null;
+    if (needsConfirmation && !(await confirmReplace())) {
+      void tryRevoke(authorization.tokens);
+      return false;
+    }
+
+    await sync.runExclusive(async () => {
+      if (isOtherAccount) await removeConnection(deleteSyncedData);
+      await storeConnection(authorization, accountHash);
+    });
+    isFirstSync.set((await readCoverage(database.reader)).lastReadDate === null);
+    settings.update({ hasOwnData: true });
+    await setSampleMode(false);
+    void sync.syncToday();
+    return true;
+  }
+
   return {
     isFirstSync,
     endFirstSync: () => isFirstSync.set(false),
 
-    async connect(confirmReplace) {
-      const authorization = await source.authorize(SCOPES);
-      if (!authorization) return false;
-
-      const accountHash = computeSha256(authorization.accountId);
-      const storedHash = (await readProfile(database.reader)).accountHash;
-      const isOtherAccount = storedHash !== null && storedHash !== accountHash;
-      const needsConfirmation =
-        isOtherAccount && (await findFirstDataDate(database.reader)) !== null;
-      if (needsConfirmation && !(await confirmReplace())) {
-        void tryRevoke(authorization.tokens);
-        return false;
-      }
-
-      await sync.runExclusive(async () => {
-        if (isOtherAccount) await removeConnection(deleteSyncedData);
-        await storeConnection(authorization, accountHash);
-      });
-      isFirstSync.set((await readCoverage(database.reader)).lastReadDate === null);
-      settings.update({ hasOwnData: true });
-      await setSampleMode(false);
-      void sync.syncToday();
-      return true;
+    connect(confirmReplace) {
+      activeSignIn ??= signIn(confirmReplace).finally(() => (activeSignIn = null));
+      return activeSignIn;
     },
 
     disconnect: ({ deletesHistory }) =>

@@ -1,0 +1,84 @@
+import type { Preferences } from '@/domain/settings';
+import { roundHalfUp } from '@/domain/statistics';
+import { formatNumber } from '../format-number';
+import { formatDuration, formatSpokenDuration } from '../format-time';
+
+const KG_PER_LB = 0.45359237;
+
+/** How one kind of value is written and spoken. */
+export interface Quantity {
+  /** Shown small after a figure: "bpm" or "/ 100". Empty when the value needs none. */
+  unit: string;
+  decimals: number;
+  /** The top of a score's scale. */
+  upperLimit?: number;
+  isDuration?: boolean;
+  /** "54" */
+  formatValue(value: number): string;
+  /** "54 bpm" */
+  formatWithUnit(value: number): string;
+  /** "54 beats per minute" */
+  formatSpoken(value: number): string;
+}
+
+export function defineQuantity(unit: string, spokenUnit: string, decimals = 0): Quantity {
+  const formatValue = (value: number) => formatNumber(value, decimals);
+  return {
+    unit,
+    decimals,
+    formatValue,
+    formatWithUnit: (value) => `${formatValue(value)} ${unit}`.trim(),
+    formatSpoken: (value) => `${formatValue(value)} ${spokenUnit}`.trim(),
+  };
+}
+
+export function defineScale(upperLimit: number, decimals = 0): Quantity {
+  return { ...defineQuantity('', '', decimals), unit: `/ ${upperLimit}`, upperLimit };
+}
+
+export const DURATION: Quantity = {
+  unit: '',
+  decimals: 0,
+  isDuration: true,
+  formatValue: formatDuration,
+  formatWithUnit: formatDuration,
+  formatSpoken: formatSpokenDuration,
+};
+
+export const WEIGHTS: Record<Preferences['unitsWeight'], Quantity> = {
+  kg: defineQuantity('kg', 'kilograms', 1),
+  lb: defineQuantity('lb', 'pounds', 1),
+};
+
+export function convertWeight(weightKg: number, unitsWeight: Preferences['unitsWeight']): number {
+  return unitsWeight === 'kg' ? weightKg : weightKg / KG_PER_LB;
+}
+
+/** The props of `Delta`, and the same change as a phrase for screen readers. */
+export interface DeltaDescription {
+  direction: 'up' | 'down' | 'flat';
+  text: string;
+  spokenText: string;
+}
+
+/** `comparison` follows the amount, as in "8 vs usual" or "0.3 since last week". */
+export function describeDelta(
+  quantity: Quantity,
+  delta: number,
+  comparison: string,
+): DeltaDescription {
+  const amount = roundHalfUp(Math.abs(delta), quantity.decimals);
+  if (amount === 0) {
+    return {
+      direction: 'flat',
+      text: `No change ${comparison}`,
+      spokenText: `no change ${comparison}`,
+    };
+  }
+  const direction = delta > 0 ? 'up' : 'down';
+  return {
+    direction,
+    text: `${quantity.formatValue(amount)} ${comparison}`,
+    spokenText: `${direction} ${quantity.formatSpoken(amount)} ${comparison}`,
+  };
+}

@@ -1,0 +1,50 @@
+import { QueryClient, type QueryFilters } from '@tanstack/react-query';
+import type { Topic } from '@/db/topics';
+import type { Unsubscribe } from '@/services/device/device.types';
+import type { Dataset } from '@/services/runtime/dataset.types';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    queryMeta: { topics: readonly Topic[] };
+  }
+}
+
+/** Every query reads SQLite, so none depends on the network, and only a write makes one stale. */
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: 'always', staleTime: Infinity, retry: false },
+      mutations: { networkMode: 'always' },
+    },
+  });
+}
+
+/** Refetches the queries of `dataset` whose topics a write touched. */
+export function refetchOnWrites(queryClient: QueryClient, dataset: Dataset): Unsubscribe {
+  const changedTopics = new Set<Topic>();
+  let isRefetching = false;
+
+  // One round at a time, so that the writes of a backfill coalesce instead of starving the reads.
+  async function refetchChanged(): Promise<void> {
+    isRefetching = true;
+    while (changedTopics.size > 0) {
+      const topics = [...changedTopics];
+      changedTopics.clear();
+      const filters: QueryFilters = {
+        queryKey: [dataset.id],
+        predicate: (query) => topics.some((topic) => query.meta?.topics.includes(topic)),
+      };
+      // A screen that opens later must not flash a deleted or outdated value.
+      queryClient.removeQueries({ ...filters, type: 'inactive' });
+      // Invalidation alone would keep a first fetch that started before the write.
+      await queryClient.cancelQueries(filters);
+      await queryClient.invalidateQueries(filters);
+    }
+    isRefetching = false;
+  }
+
+  return dataset.database.subscribe((topics) => {
+    topics.forEach((topic) => changedTopics.add(topic));
+    if (!isRefetching) void refetchChanged();
+  });
+}

@@ -1,0 +1,63 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useAutoSync } from '@/hooks/useAutoSync';
+import { ActivityScreen } from '@/screens/app/activity/Activity.screen';
+import { WorkoutScreen } from '@/screens/app/activity/Workout.screen';
+import { FitnessAgeScreen } from '@/screens/app/fitness-age/FitnessAge.screen';
+import { HeartScreen } from '@/screens/app/heart/Heart.screen';
+import { PatternsScreen } from '@/screens/app/patterns/Patterns.screen';
+import { ReadinessScreen } from '@/screens/app/readiness/Readiness.screen';
+import { ScoreInfoScreen } from '@/screens/app/score-info/ScoreInfo.screen';
+import { SleepBalanceInfoScreen } from '@/screens/app/score-info/SleepBalanceInfo.screen';
+import { PrivacyScreen } from '@/screens/app/settings/Privacy.screen';
+import { ShareCardScreen } from '@/screens/app/share-card/ShareCard.screen';
+import { SleepScreen } from '@/screens/app/sleep/Sleep.screen';
+import { StressScreen } from '@/screens/app/sleep/Stress.screen';
+import { WeightScreen } from '@/screens/app/weight/Weight.screen';
+import { FirstSyncScreen } from '@/screens/onboarding/FirstSync.screen';
+import { SetupScreen } from '@/screens/onboarding/Setup.screen';
+import { WelcomeScreen } from '@/screens/onboarding/Welcome.screen';
+import { useNavigationTheme } from '@/theme/useNavigationTheme';
+import type { RootRoutes } from './routes.types';
+import { TabNavigator } from './TabNavigator';
+import { useAppPhase } from './useAppPhase';
+
+const Stack = createNativeStackNavigator<RootRoutes>();
+
+export function RootNavigator() {
+  const theme = useNavigationTheme();
+  const phase = useAppPhase();
+  useAutoSync();
+
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {phase === 'onboarding' && (
+          <>
+            <Stack.Screen name="Welcome" component={WelcomeScreen} />
+            <Stack.Screen name="Setup" component={SetupScreen} />
+          </>
+        )}
+        {phase === 'firstSync' && <Stack.Screen name="FirstSync" component={FirstSyncScreen} />}
+        {phase === 'main' && (
+          <>
+            <Stack.Screen name="Main" component={TabNavigator} />
+            <Stack.Screen name="Sleep" component={SleepScreen} />
+            <Stack.Screen name="SleepBalanceInfo" component={SleepBalanceInfoScreen} />
+            <Stack.Screen name="Stress" component={StressScreen} />
+            <Stack.Screen name="Readiness" component={ReadinessScreen} />
+            <Stack.Screen name="Activity" component={ActivityScreen} />
+            <Stack.Screen name="Workout" component={WorkoutScreen} />
+            <Stack.Screen name="Heart" component={HeartScreen} />
+            <Stack.Screen name="Weight" component={WeightScreen} />
+            <Stack.Screen name="FitnessAge" component={FitnessAgeScreen} />
+            <Stack.Screen name="ScoreInfo" component={ScoreInfoScreen} />
+            <Stack.Screen name="ShareCard" component={ShareCardScreen} />
+            <Stack.Screen name="Patterns" component={PatternsScreen} />
+          </>
+        )}
+        <Stack.Screen name="Privacy" navigationKey={phase} component={PrivacyScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
