@@ -1,30 +1,11 @@
 import { parseArgs } from 'node:util';
-import { toDate } from 'date-fns-tz/toDate';
-import type { Instant } from '@/domain/dates';
+import { parseInteger, parseNow } from '@dev/node/cli-arguments';
 import { startHealthService } from './server';
 import { getWearerEndTime, loadWearerFile } from './wearer';
 
 const USAGE = 'Usage: npm run stand-in -- [WEARER] [--port N] [--now ISO] [--latency MS]';
 const MAX_PORT = 65_535;
 const MAX_LATENCY_MS = 600_000;
-
-function parseInteger(flag: string, text: string, max: number): number {
-  if (!/^\d+$/.test(text) || Number(text) > max) {
-    throw new Error(`${flag} must be an integer from 0 to ${max}; received "${text}".`);
-  }
-  return Number(text);
-}
-
-/** A time without an offset is in `timeZone`, or else in the process's zone. */
-function parseNow(text: string, timeZone?: string): Instant {
-  const instant = toDate(text, { timeZone }).getTime();
-  if (Number.isNaN(instant)) {
-    throw new Error(
-      `--now must be an ISO 8601 time, such as 2027-01-07T06:00Z; received "${text}".`,
-    );
-  }
-  return instant;
-}
 
 async function runStandIn(): Promise<void> {
   const { values, positionals } = parseArgs({
