@@ -27,7 +27,9 @@ const MAX_RANGE_DAYS = Object.fromEntries(
 function getDailyValues({ totals, nightly, weightKg }: BandDay): Partial<DailyValues> {
   const { steps, zoneMin, activeMin } = totals;
   return {
-    ...nightly,
+    restingHr: nightly.restingHr,
+    hrvMs: nightly.hrvMs,
+    vo2max: nightly.vo2max,
     steps,
     zoneMin,
     weightKg,

@@ -76,6 +76,8 @@ function toUnfinishedSession(session: BandSleep, uploadTime: Instant): BandSleep
 
 /** Returns the part of `day` that an upload at `uploadTime` contains. */
 export function getUploadedDay(day: BandDay, uploadTime: Instant): BandDay {
+  // A day later, even a workout that crossed midnight has ended.
+  if (uploadTime >= getInstantAtHour(day, 48)) return day;
   return {
     ...day,
     sleep: day.sleep
