@@ -26,18 +26,34 @@ const getTextClasses = tv({
     /** For text in a confined space, such as a header, which must leave room for the content. */
     hasScaleLimit: { true: '' },
   },
-  // The px bounds apply LIMITED_FONT_SCALE where text scales through rem.
+  // Browsers ignore maxFontSizeMultiplier. Keep the web: prefix: native styles cannot use min() here.
   compoundVariants: [
     {
       hasScaleLimit: true,
       variant: 'pageTitle',
-      class: 'text-[min(2.125rem,44px)] leading-[1.18]',
+      class: 'web:text-[min(2.125rem,44px)] leading-[1.18]',
     },
-    { hasScaleLimit: true, variant: 'headline', class: 'text-[min(1.5rem,31px)] leading-[1.33]' },
-    { hasScaleLimit: true, variant: 'title', class: 'text-[min(1.25rem,26px)] leading-[1.3]' },
-    { hasScaleLimit: true, variant: 'label', class: 'text-[min(1.0625rem,22px)] leading-[1.4]' },
-    { hasScaleLimit: true, variant: 'control', class: 'text-[min(0.9375rem,20px)] leading-[1.33]' },
-    { hasScaleLimit: true, variant: 'caption', class: 'text-[min(0.875rem,18px)] leading-[1.43]' },
+    {
+      hasScaleLimit: true,
+      variant: 'headline',
+      class: 'web:text-[min(1.5rem,31px)] leading-[1.33]',
+    },
+    { hasScaleLimit: true, variant: 'title', class: 'web:text-[min(1.25rem,26px)] leading-[1.3]' },
+    {
+      hasScaleLimit: true,
+      variant: 'label',
+      class: 'web:text-[min(1.0625rem,22px)] leading-[1.4]',
+    },
+    {
+      hasScaleLimit: true,
+      variant: 'control',
+      class: 'web:text-[min(0.9375rem,20px)] leading-[1.33]',
+    },
+    {
+      hasScaleLimit: true,
+      variant: 'caption',
+      class: 'web:text-[min(0.875rem,18px)] leading-[1.43]',
+    },
   ],
   defaultVariants: { variant: 'body', tone: 'default' },
 });

@@ -12,7 +12,7 @@ import { ToastHost } from './ToastHost';
 export function OverlayProvider({ children }: PropsWithChildren) {
   return (
     <OverlayStackProvider>
-      <View className="flex-1 overflow-hidden">
+      <View className="flex-1 overflow-hidden select-none">
         <BottomSheetModalProvider>
           <ScreenLayer>{children}</ScreenLayer>
         </BottomSheetModalProvider>

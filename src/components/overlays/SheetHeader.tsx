@@ -22,7 +22,7 @@ export function SheetHeader({ title, handlesSwipe, onClose }: SheetHeaderProps) 
 
   return (
     <GestureDetector gesture={swipeDown}>
-      <View collapsable={false} className="gap-2 px-4 pt-2.5 pb-2 select-none">
+      <View collapsable={false} className="gap-2 px-4 pt-2.5 pb-2">
         <View className="h-1.25 w-10 self-center rounded-full bg-separator" />
         <View className="flex-row items-center gap-3">
           <AppText

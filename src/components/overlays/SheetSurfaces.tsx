@@ -25,7 +25,7 @@ export function SheetBackdrop({
         testID="sheet-backdrop"
         tabIndex={-1}
         onPress={onPress}
-        className={cn('flex-1 bg-backdrop select-none', !acceptsInput && 'pointer-events-none')}
+        className={cn('flex-1 bg-backdrop', !acceptsInput && 'pointer-events-none')}
       />
     </Animated.View>
   );
