@@ -28,3 +28,8 @@ export function getBaselinePosition(value: number, baseline: Baseline): Baseline
   if (Math.abs(value - baseline.mean) <= baseline.sd) return 'usual';
   return value > baseline.mean ? 'above' : 'below';
 }
+
+/** Returns the values that count as `usual`. */
+export function getUsualRange({ mean, sd }: Baseline) {
+  return { min: mean - sd, max: mean + sd };
+}

@@ -34,6 +34,16 @@ export function formatFullDate(date: LocalDate): string {
   return formatDate(date, 'EEE d MMM yyyy');
 }
 
+/** "Jan" */
+export function formatMonth(date: LocalDate): string {
+  return formatDate(date, 'MMM');
+}
+
+/** "T" */
+export function formatWeekdayInitial(date: LocalDate): string {
+  return formatDate(date, 'EEEEE');
+}
+
 /** "January 2027" */
 export function formatMonthYear(date: LocalDate): string {
   return formatDate(date, 'MMMM yyyy');

@@ -14,7 +14,7 @@ import type { SyncDependencies } from './sync.types';
 
 export const DEFAULT_HISTORY_DAY_COUNT = 90;
 
-const YEAR_DAY_COUNT = 365;
+export const YEAR_DAY_COUNT = 365;
 
 export type OlderHistoryExtent = 'year' | 'all';
 

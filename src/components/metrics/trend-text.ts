@@ -1,0 +1,35 @@
+import { isPresent } from '@/domain/statistics';
+import type { MetricTrend } from '@/hooks/useTrend';
+import { describeDelta, type DeltaDescription } from '@/lib/metrics/quantities';
+
+export function describeTrendDelta({
+  metric,
+  delta,
+  points,
+}: MetricTrend): DeltaDescription | null {
+  if (delta === null) return null;
+  return describeDelta(metric, delta, `vs the ${points.length} days before`);
+}
+
+/** "Shaded: your usual range. 29 of 30 days recorded." */
+export function formatTrendCaption({ baseline, points, recordedDayCount }: MetricTrend): string {
+  const hasPartialValue = points.some((point) => point.isPartial && point.value !== null);
+  return [
+    baseline && recordedDayCount > 0 && 'Shaded: your usual range.',
+    `${recordedDayCount} of ${points.length} days recorded.`,
+    hasPartialValue && 'Today joins the averages once it ends.',
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+export function formatSpokenTrend({ metric, points, average }: MetricTrend): string {
+  const subject = `${metric.fullLabel} over ${points.length} days`;
+  if (!average) return `${subject}: no finished days recorded.`;
+
+  const values = points.map((point) => (point.isPartial ? null : point.value)).filter(isPresent);
+  const [mean, lowest, highest] = [average.mean, Math.min(...values), Math.max(...values)].map(
+    (value) => metric.formatSpoken(value),
+  );
+  return `${subject}: average ${mean}, lowest ${lowest}, highest ${highest}.`;
+}
