@@ -6,6 +6,8 @@ const SETTINGS_KEY = 'settings';
 
 export interface SettingsStore extends Observable<Settings> {
   update(changes: Partial<Settings>): void;
+  /** Sets those of `values` that no `update` has set. */
+  fillUnset(values: Partial<Settings>): void;
   /** Empties the underlying store and returns to the defaults. */
   clear(): void;
 }
@@ -23,19 +25,23 @@ export function createSettingsStore(
     disclaimerAcceptedAt: null,
     hasOwnData: false,
   };
-  const stored = JSON.parse(keyValues.getString(SETTINGS_KEY) ?? '{}') as Partial<Settings>;
+  let stored = JSON.parse(keyValues.getString(SETTINGS_KEY) ?? '{}') as Partial<Settings>;
   const { get, set, subscribe } = createObservable({ ...defaults, ...stored });
+
+  function saveSettings(values: Partial<Settings>): void {
+    keyValues.set(SETTINGS_KEY, JSON.stringify(values));
+    stored = values;
+    set({ ...defaults, ...values });
+  }
 
   return {
     get,
     subscribe,
-    update(changes) {
-      const settings = { ...get(), ...changes };
-      keyValues.set(SETTINGS_KEY, JSON.stringify(settings));
-      set(settings);
-    },
+    update: (changes) => saveSettings({ ...stored, ...changes }),
+    fillUnset: (values) => saveSettings({ ...values, ...stored }),
     clear() {
       keyValues.clearAll();
+      stored = {};
       set(defaults);
     },
   };
