@@ -1,5 +1,5 @@
 import { Portal } from 'heroui-native/portal';
-import { useId } from 'react';
+import { useId, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { cn } from 'tailwind-variants';
@@ -17,6 +17,8 @@ interface DialogContentProps {
   actions: readonly ButtonAction[];
   onCancel: () => void;
   cancelLabel?: string;
+  /** Shown between the message and the buttons. */
+  children?: ReactNode;
 }
 
 /** The caller closes the dialog, also after an action. */
@@ -39,6 +41,7 @@ function DialogContent({
   actions,
   onCancel,
   cancelLabel = 'Cancel',
+  children,
 }: DialogContentProps) {
   const acceptsInput = useAcceptsInput();
   const isBusy = actions.some((action) => action.isBusy);
@@ -66,6 +69,7 @@ function DialogContent({
             <AppText tone="muted" className="px-1">
               {message}
             </AppText>
+            {children}
             <View className={cn('mt-3 gap-2', !acceptsInput && 'pointer-events-none')}>
               {actions.map((action) => (
                 <AppButton key={action.label} isDisabled={isBusy} {...action} />
