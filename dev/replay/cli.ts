@@ -1,5 +1,8 @@
+import { open } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 import { SEXES, type Sex } from '@/domain/records';
+import { writeExport } from '@/services/backup/export';
+import type { AppRuntime } from '@/services/runtime/app-runtime';
 import { isLoopbackUrl } from '@dev/health-service/http';
 import { startHealthService } from '@dev/health-service/server';
 import { getWearerEndTime, loadWearerFile } from '@dev/health-service/wearer';
@@ -20,6 +23,15 @@ function parseOptional<Value>(text: string | undefined, parse: (text: string) =>
   return text === undefined ? undefined : parse(text);
 }
 
+async function writeExportFile(runtime: AppRuntime, filePath: string): Promise<void> {
+  const file = await open(filePath, 'w', 0o600);
+  try {
+    await writeExport(runtime, (text) => file.appendFile(text));
+  } finally {
+    await file.close();
+  }
+}
+
 async function runCli(): Promise<void> {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
@@ -32,6 +44,7 @@ async function runCli(): Promise<void> {
       background: { type: 'boolean' },
       'birth-year': { type: 'string' },
       sex: { type: 'string' },
+      out: { type: 'string' },
       help: { type: 'boolean', short: 'h' },
     },
   });
@@ -69,6 +82,7 @@ async function runCli(): Promise<void> {
   try {
     const serviceUrl = new URL(service?.url ?? values.service ?? '').origin;
     const { runtime, summary } = await runReplay({ ...options, serviceUrl });
+    if (values.out) await writeExportFile(runtime, values.out);
     await runtime.userDataset.database.close();
     console.log(JSON.stringify(summary));
   } finally {

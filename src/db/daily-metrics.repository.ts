@@ -13,7 +13,7 @@ import type { StoreOptions } from './dated-records';
 import { dailyMetrics } from './schema/history';
 import { insertRows, isWithin, upsertRows } from './statements';
 
-function hashDailyValues(day: DailyValues): string {
+export function hashDailyValues(day: DailyValues): string {
   return computeSourceHash([
     [day.steps, day.activeMin, day.restingHr, day.hrvMs, day.weightKg, day.vo2max],
     day.zoneMin && listZoneValues(day.zoneMin),

@@ -8,7 +8,7 @@ import { storeDatedRows, type StoreOptions } from './dated-records';
 import { sleepSessions } from './schema/history';
 import { isWithin } from './statements';
 
-function hashSleepSession(session: SleepSession): string {
+export function hashSleepSession(session: SleepSession): string {
   return computeSourceHash([
     [session.localDate, session.startUtc, session.endUtc],
     [session.startOffsetMin, session.endOffsetMin],

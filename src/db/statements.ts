@@ -6,7 +6,7 @@ import type { Orm } from './database.types';
 /** Bounds both the parameter count and the time that building one statement blocks the thread. */
 const ROWS_PER_STATEMENT = 50;
 
-function* splitIntoStatements<Row>(rows: readonly Row[]): Generator<Row[]> {
+export function* splitIntoStatements<Row>(rows: readonly Row[]): Generator<Row[]> {
   for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
     yield rows.slice(start, start + ROWS_PER_STATEMENT);
   }

@@ -8,7 +8,7 @@ import { storeDatedRows, type StoreOptions } from './dated-records';
 import { workouts } from './schema/history';
 import { isWithin } from './statements';
 
-function hashWorkout(workout: Workout): string {
+export function hashWorkout(workout: Workout): string {
   return computeSourceHash([
     [workout.localDate, workout.startUtc, workout.endUtc, workout.offsetMin],
     [workout.type, workout.name, workout.durationMin, workout.avgHr, workout.calories],
