@@ -11,7 +11,7 @@ export const READINESS_FORMULA = {
   minSd: 0.5,
 } as const;
 
-const WEIGHTS = { hrvMs: 0.4, restingHr: 0.3, sleep: 0.3 };
+export const READINESS_WEIGHTS = { hrvMs: 0.4, restingHr: 0.3, sleep: 0.3 };
 const INPUT_NAMES = ['hrvMs', 'restingHr', 'sleep'] as const;
 
 type Vitals = Pick<DailyValues, 'hrvMs' | 'restingHr'>;
@@ -46,7 +46,7 @@ function computeZScoreTerm(vital: keyof Vitals, reading: number, baseline: Basel
   const difference = vital === 'restingHr' ? baseline.mean - reading : reading - baseline.mean;
   const zScore = difference / divisor;
   const part = clamp(midpoint + pointsPerSd * zScore, 0, 100);
-  return { reading, baseline, divisor, zScore, ...applyWeight(part, WEIGHTS[vital]) };
+  return { reading, baseline, divisor, zScore, ...applyWeight(part, READINESS_WEIGHTS[vital]) };
 }
 
 function explainAbsence(inputs: ReadinessInputs): ScoreAbsence {
@@ -78,7 +78,7 @@ export function scoreReadiness(inputs: ReadinessInputs): ScoreResult<ReadinessEx
     return { value: null, absence: explainAbsence(inputs) };
   }
 
-  const sleep = applyWeight(inputs.sleep, WEIGHTS.sleep);
+  const sleep = applyWeight(inputs.sleep, READINESS_WEIGHTS.sleep);
   const unrounded = hrvMs.points + restingHr.points + sleep.points;
   return { value: roundHalfUp(unrounded), hrvMs, restingHr, sleep, unrounded };
 }

@@ -11,7 +11,7 @@ export const SLEEP_FORMULA = {
   penaltyPerPct: 2,
 } as const;
 
-const WEIGHTS = { duration: 0.5, stages: 0.25, efficiency: 0.25 };
+export const SLEEP_WEIGHTS = { duration: 0.5, stages: 0.25, efficiency: 0.25 };
 const WEIGHTS_WITHOUT_STAGES = { duration: 2 / 3, efficiency: 1 / 3 };
 
 export interface StageTerm extends WeightedTerm {
@@ -40,13 +40,13 @@ function computeStageTerm(minutes: StageMinutes): StageTerm {
   const remPct = (100 * minutes.rem) / totalMin;
   const deepPenalty = Math.abs(deepPct - targetDeepPct) * penaltyPerPct;
   const remPenalty = Math.abs(remPct - targetRemPct) * penaltyPerPct;
-  const term = applyWeight(Math.max(0, 100 - deepPenalty - remPenalty), WEIGHTS.stages);
+  const term = applyWeight(Math.max(0, 100 - deepPenalty - remPenalty), SLEEP_WEIGHTS.stages);
   return { minutes, totalMin, deepPct, remPct, deepPenalty, remPenalty, ...term };
 }
 
 function explainNight(night: Night): SleepExplanation {
   const { asleepMin, inBedMin, stageMinutes } = night;
-  const weights = stageMinutes ? WEIGHTS : WEIGHTS_WITHOUT_STAGES;
+  const weights = stageMinutes ? SLEEP_WEIGHTS : WEIGHTS_WITHOUT_STAGES;
   const durationPart = Math.min(asleepMin / SLEEP_FORMULA.targetMin, 1) * 100;
   const duration = applyWeight(durationPart, weights.duration);
   const stages = stageMinutes && computeStageTerm(stageMinutes);
