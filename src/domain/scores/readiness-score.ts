@@ -40,12 +40,15 @@ export interface ReadinessExplanation {
   unrounded: number;
 }
 
+export function scaleZScore(zScore: number): number {
+  return clamp(READINESS_FORMULA.midpoint + READINESS_FORMULA.pointsPerSd * zScore, 0, 100);
+}
+
 function computeZScoreTerm(vital: keyof Vitals, reading: number, baseline: Baseline): ZScoreTerm {
-  const { midpoint, pointsPerSd, minSd } = READINESS_FORMULA;
-  const divisor = Math.max(baseline.sd, minSd);
+  const divisor = Math.max(baseline.sd, READINESS_FORMULA.minSd);
   const difference = vital === 'restingHr' ? baseline.mean - reading : reading - baseline.mean;
   const zScore = difference / divisor;
-  const part = clamp(midpoint + pointsPerSd * zScore, 0, 100);
+  const part = scaleZScore(zScore);
   return { reading, baseline, divisor, zScore, ...applyWeight(part, READINESS_WEIGHTS[vital]) };
 }
 

@@ -38,6 +38,10 @@ export function computeExcess(bpm: number, restingHr: number): number {
   return Math.max(0, bpm - restingHr);
 }
 
+export function scaleExcess(meanExcess: number): number {
+  return 100 * (1 - Math.exp(-meanExcess / STRESS_FORMULA.excessScale));
+}
+
 export function scoreStress(
   sleepDay: SleepDay,
   restingHr: number | null,
@@ -60,7 +64,7 @@ export function scoreStress(
 
   const totalExcess = computeSum(readings.map((bpm) => computeExcess(bpm, restingHr)));
   const meanExcess = totalExcess / readings.length;
-  const unrounded = 100 * (1 - Math.exp(-meanExcess / STRESS_FORMULA.excessScale));
+  const unrounded = scaleExcess(meanExcess);
   return {
     value: roundHalfUp(unrounded),
     timeWindow,

@@ -28,6 +28,11 @@ function getNormPoint(row: (typeof NORMS)[number], sex: Sex | null): NormPoint {
   return { age: row.age, vo2max: sex ? row[sex] : (row.male + row.female) / 2 };
 }
 
+export function interpolateAge(vo2max: number, younger: NormPoint, older: NormPoint): number {
+  const fraction = (younger.vo2max - vo2max) / (younger.vo2max - older.vo2max);
+  return younger.age + fraction * (older.age - younger.age);
+}
+
 /** Finds the age whose norm equals `vo2max`, extrapolating along the first and last segments. */
 export function lookUpTableAge(vo2max: number, sex: Sex | null): TableLookup {
   const [firstRow, secondRow, ...olderRows] = NORMS;
@@ -38,6 +43,5 @@ export function lookUpTableAge(vo2max: number, sex: Sex | null): TableLookup {
     younger = older;
     older = getNormPoint(row, sex);
   }
-  const fraction = (younger.vo2max - vo2max) / (younger.vo2max - older.vo2max);
-  return { younger, older, tableAge: younger.age + fraction * (older.age - younger.age) };
+  return { younger, older, tableAge: interpolateAge(vo2max, younger, older) };
 }
