@@ -5,6 +5,7 @@ import { cn } from 'tailwind-variants';
 import { useTopOverlayId } from './OverlayStack';
 import { SheetContext } from './sheet-context';
 import { SheetHeader } from './SheetHeader';
+import { useRevealFocusedInput } from './useRevealFocusedInput';
 
 interface SheetBodyProps extends PropsWithChildren {
   /** Stays below the scrolling content and above the keyboard. */
@@ -24,6 +25,8 @@ export function SheetBody({ footer, hasUnsavedChanges = false, children }: Sheet
   const [headerHeight, measureHeader] = useLayoutHeight();
   const [bodyHeight, measureBody] = useLayoutHeight();
   const [footerHeight, measureFooter] = useLayoutHeight();
+  const { scrollViewRef, contentRef, focusHandlers, handleViewportLayout } =
+    useRevealFocusedInput();
 
   useEffect(() => {
     setHasUnsavedChanges(hasUnsavedChanges);
@@ -45,8 +48,17 @@ export function SheetBody({ footer, hasUnsavedChanges = false, children }: Sheet
       <View onLayout={measureHeader}>
         <SheetHeader title={title} handlesSwipe={hasUnsavedChanges} onClose={requestClose} />
       </View>
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View onLayout={measureBody} className="gap-4 px-4 py-2">
+      <BottomSheetScrollView
+        ref={scrollViewRef}
+        onLayout={handleViewportLayout}
+        keyboardShouldPersistTaps="handled"
+      >
+        <View
+          ref={contentRef}
+          onLayout={measureBody}
+          className="gap-4 px-4 py-2"
+          {...focusHandlers}
+        >
           {children}
         </View>
       </BottomSheetScrollView>

@@ -1,0 +1,62 @@
+import { FormProvider, type FieldErrors } from 'react-hook-form';
+import { AppButton } from '@/components/AppButton';
+import { AppText } from '@/components/AppText';
+import { FieldError } from '@/components/forms/FieldError';
+import { SheetBody } from '@/components/overlays/SheetBody';
+import { useDataset } from '@/contexts/runtime-context';
+import type { EntryFormValues } from '@/domain/journal/entry-schema';
+import { formatList } from '@/lib/format-list';
+import { useEntryForm, type EntryFormOptions } from '../hooks/useEntryForm';
+import { DateField } from './DateField';
+import { DeleteEntryButton } from './DeleteEntryButton';
+import { NoteField } from './NoteField';
+import { RatingField } from './RatingField';
+import { TagsField } from './TagsField';
+
+const VALIDATED_FIELDS = [
+  { name: 'mood', noun: 'mood' },
+  { name: 'energy', noun: 'energy' },
+  { name: 'newTag', noun: 'the new tag' },
+  { name: 'note', noun: 'the note' },
+] as const;
+
+const SAVE_FAILURE_MESSAGE = 'This check-in couldn’t be saved. It’s still here, so try again.';
+
+/** Shown beside Save, because an invalid field may have scrolled out of view. */
+function summarizeErrors(errors: FieldErrors<EntryFormValues>): string | undefined {
+  const nouns = VALIDATED_FIELDS.filter(({ name }) => errors[name]).map(({ noun }) => noun);
+  return nouns.length > 0 ? `Not saved yet. Check ${formatList(nouns)}.` : undefined;
+}
+
+export function EntryForm(options: EntryFormOptions) {
+  const { entry, knownTags, onDone } = options;
+  const { isSample } = useDataset();
+  const { form, saveEntry, isSaving, hasSaveFailed } = useEntryForm(options);
+  const { errors, isDirty, isSubmitted } = form.formState;
+
+  const footer = (
+    <>
+      {isSubmitted && <FieldError message={summarizeErrors(errors)} />}
+      {hasSaveFailed && <FieldError message={SAVE_FAILURE_MESSAGE} />}
+      <AppButton label="Save check-in" isBusy={isSaving} onPress={saveEntry} />
+    </>
+  );
+
+  return (
+    <FormProvider {...form}>
+      <SheetBody hasUnsavedChanges={isDirty} footer={footer}>
+        {isSample && (
+          <AppText variant="caption" tone="muted" className="-mt-2">
+            Edits to sample data are temporary.
+          </AppText>
+        )}
+        <DateField />
+        <RatingField name="mood" label="Mood" words={['Low', 'Flat', 'Okay', 'Good', 'Great']} />
+        <RatingField name="energy" label="Energy" words={['Drained', 'Tired', 'Steady', 'Lively', 'Charged']} />
+        <TagsField knownTags={knownTags} />
+        <NoteField />
+        {entry && <DeleteEntryButton entry={entry} onDeleted={onDone} />}
+      </SheetBody>
+    </FormProvider>
+  );
+}
