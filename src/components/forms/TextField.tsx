@@ -1,6 +1,6 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { useContext, type ComponentType, type RefAttributes } from 'react';
-import { Platform, TextInput, type TextInputProps } from 'react-native';
+import { useContext, type ComponentType, type ReactNode, type RefAttributes } from 'react';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { tv } from 'tailwind-variants';
 import { withUniwind } from 'uniwind';
 import { usePalette } from '@/theme/PaletteProvider';
@@ -18,6 +18,7 @@ const SheetInput =
 const getInputClasses = tv({
   base: 'min-h-13 rounded-2xl border-2 bg-default px-3.5 py-3 font-normal text-[1rem] text-foreground outline-0',
   variants: {
+    hasTrailing: { true: 'pr-12' },
     multiline: { true: 'max-h-48 min-h-28' },
     isInvalid: { true: 'border-danger', false: 'border-transparent focus:border-link' },
   },
@@ -27,6 +28,8 @@ interface TextFieldProps
   extends FieldProps, Omit<InputProps, 'onChange' | 'onChangeText' | 'className'> {
   value: string;
   onChange: (text: string) => void;
+  /** One `IconButton`, shown at the end of the input. */
+  trailing?: ReactNode;
 }
 
 /**
@@ -46,6 +49,7 @@ export function TextField({
   counter,
   onChange,
   multiline,
+  trailing,
   ...inputProps
 }: TextFieldProps) {
   const palette = usePalette();
@@ -53,18 +57,25 @@ export function TextField({
 
   return (
     <Field label={label} help={help} error={error} counter={counter}>
-      <Input
-        aria-label={label}
-        accessibilityHint={error ?? help}
-        multiline={multiline}
-        textAlignVertical={multiline ? 'top' : 'center'}
-        maxFontSizeMultiplier={2}
-        placeholderTextColor={palette.muted}
-        cursorColor={palette.link}
-        onChangeText={onChange}
-        className={getInputClasses({ multiline, isInvalid: Boolean(error) })}
-        {...inputProps}
-      />
+      <View className="justify-center">
+        <Input
+          aria-label={label}
+          accessibilityHint={error ?? help}
+          multiline={multiline}
+          textAlignVertical={multiline ? 'top' : 'center'}
+          maxFontSizeMultiplier={2}
+          placeholderTextColor={palette.muted}
+          cursorColor={palette.link}
+          onChangeText={onChange}
+          className={getInputClasses({
+            multiline,
+            hasTrailing: Boolean(trailing),
+            isInvalid: Boolean(error),
+          })}
+          {...inputProps}
+        />
+        {trailing ? <View className="absolute right-1">{trailing}</View> : null}
+      </View>
     </Field>
   );
 }
