@@ -34,3 +34,8 @@ export const entryFieldsSchema = z.object({
 });
 
 export type EntryFields = z.infer<typeof entryFieldsSchema>;
+
+/** `newTag` is a tag that was typed but not yet added. Saving adds it. */
+export const entryFormSchema = z.extend(entryFieldsSchema, { newTag: tagInputSchema });
+
+export type EntryFormValues = z.infer<typeof entryFormSchema>;

@@ -26,3 +26,13 @@ export function resolveTags(tags: readonly string[], knownTags: readonly string[
   const knownTagsByKey = new Map(knownTags.map((tag) => [getTagKey(tag), tag]));
   return deduplicateTags(tags).map((tag) => knownTagsByKey.get(getTagKey(tag)) ?? tag);
 }
+
+/** Returns `tags` with the tag typed as `text`. A blank `text` adds nothing. */
+export function addTag(
+  tags: readonly string[],
+  text: string,
+  knownTags: readonly string[],
+): string[] {
+  const newTag = text.trim();
+  return resolveTags(newTag ? [...tags, newTag] : tags, knownTags);
+}

@@ -57,7 +57,9 @@ export function describeInterval(interval: Interval | null): string {
 
 export function describeOutcome(comparison: Comparison | null): string {
   if (!comparison) return NOT_ENOUGH_CHECK_INS;
-  return comparison.direction ? `Clearly ${comparison.direction} with the tag` : NO_CLEAR_DIFFERENCE;
+  return comparison.direction
+    ? `Clearly ${comparison.direction} with the tag`
+    : NO_CLEAR_DIFFERENCE;
 }
 
 export function describeNightCounts({ tagged, untagged }: Sides<number>): string {
@@ -88,13 +90,17 @@ export function describeBasis({ nightCounts, unrecordedNightCount }: TagPattern)
 }
 
 /** The screen-reader sentence of a metric's card. */
-export function describeMetricPattern({ nightCounts, comparison }: MetricPattern, metric: Metric): string {
+export function describeMetricPattern(
+  { nightCounts, comparison }: MetricPattern,
+  metric: Metric,
+): string {
   const outcome = `${metric.fullLabel}: ${describeOutcome(comparison)}.`;
   if (!comparison) return `${outcome} ${describeNightCounts(nightCounts)}.`;
 
   const { means, interval } = comparison;
   const sides = SIDE_LABELS.map(
-    ({ side, label }) => `${label}, ${formatMean(means[side])} over ${formatCount(nightCounts[side], 'night')}.`,
+    ({ side, label }) =>
+      `${label}, ${formatMean(means[side])} over ${formatCount(nightCounts[side], 'night')}.`,
   );
   const difference = `Difference ${formatDifference(means)} ${getDifferenceUnit(metric)}.`;
   return [outcome, ...sides, difference, `${describeInterval(interval)}.`].join(' ');

@@ -26,12 +26,25 @@ export function DeleteEntryButton({ entry, onDeleted }: DeleteEntryButtonProps) 
 
   return (
     <>
-      <AppButton isCompact variant="quietDanger" icon={Trash} label="Delete check-in" onPress={() => setIsConfirming(true)} />
+      <AppButton
+        isCompact
+        variant="quietDanger"
+        icon={Trash}
+        label="Delete check-in"
+        onPress={() => setIsConfirming(true)}
+      />
       <ConfirmDialog
         isOpen={isConfirming}
         title="Delete this check-in?"
         message={describeEntry(entry, today)}
-        actions={[{ label: 'Delete', variant: 'danger', isBusy: deleteMutation.isPending, onPress: deleteEntry }]}
+        actions={[
+          {
+            label: 'Delete',
+            variant: 'danger',
+            isBusy: deleteMutation.isPending,
+            onPress: deleteEntry,
+          },
+        ]}
         onCancel={() => setIsConfirming(false)}
       />
     </>

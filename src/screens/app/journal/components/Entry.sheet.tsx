@@ -16,7 +16,11 @@ export function EntrySheet({ target, onClose }: EntrySheetProps) {
   const knownTags = useKnownTags();
   const entry = target === 'new' ? null : target;
   return (
-    <Sheet isOpen={target !== null} onClose={onClose} title={entry ? 'Edit check-in' : 'How was your day?'}>
+    <Sheet
+      isOpen={target !== null}
+      onClose={onClose}
+      title={entry ? 'Edit check-in' : 'How was your day?'}
+    >
       <EntryForm entry={entry} knownTags={knownTags} onDone={onClose} />
     </Sheet>
   );

@@ -63,7 +63,10 @@ function RatingDots({ label, value, fillClassName }: RatingDotsProps) {
         {label}
       </AppText>
       {RATINGS.map((rating) => (
-        <View key={rating} className={cn('size-2.5 rounded-full', rating <= value ? fillClassName : 'bg-separator')} />
+        <View
+          key={rating}
+          className={cn('size-2.5 rounded-full', rating <= value ? fillClassName : 'bg-separator')}
+        />
       ))}
     </View>
   );

@@ -52,7 +52,11 @@ export function EntryForm(options: EntryFormOptions) {
         )}
         <DateField />
         <RatingField name="mood" label="Mood" words={['Low', 'Flat', 'Okay', 'Good', 'Great']} />
-        <RatingField name="energy" label="Energy" words={['Drained', 'Tired', 'Steady', 'Lively', 'Charged']} />
+        <RatingField
+          name="energy"
+          label="Energy"
+          words={['Drained', 'Tired', 'Steady', 'Lively', 'Charged']}
+        />
         <TagsField knownTags={knownTags} />
         <NoteField />
         {entry && <DeleteEntryButton entry={entry} onDeleted={onDone} />}

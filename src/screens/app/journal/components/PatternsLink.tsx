@@ -9,7 +9,13 @@ export function PatternsLink() {
   const navigation = useNavigation();
   return (
     <Card spokenLabel={`Patterns: ${SUBTITLE}`} onPress={() => navigation.navigate('Patterns')}>
-      <CardHeader hasChevron icon={ChartScatter} color="sleep" title="Patterns" subtitle={SUBTITLE} />
+      <CardHeader
+        hasChevron
+        icon={ChartScatter}
+        color="sleep"
+        title="Patterns"
+        subtitle={SUBTITLE}
+      />
     </Card>
   );
 }

@@ -19,7 +19,9 @@ interface RatingFieldProps {
 
 export function RatingField({ name, label, words }: RatingFieldProps) {
   const { field, fieldState } = useController<EntryFormValues, typeof name>({ name });
-  const hint = field.value ? words[field.value - 1] : `${words[0]} to ${words.at(-1)?.toLowerCase()}`;
+  const hint = field.value
+    ? words[field.value - 1]
+    : `${words[0]} to ${words.at(-1)?.toLowerCase()}`;
 
   return (
     <Field label={label} counter={hint} error={fieldState.error?.message}>

@@ -25,7 +25,12 @@ export function TagsField({ knownTags }: { knownTags: readonly string[] }) {
           onChange={tagsField.selectTags}
         >
           {tagsField.hasHiddenTags && (
-            <ChoiceChip role="button" icon={Ellipsis} label="More tags" onPress={tagsField.showAllTags} />
+            <ChoiceChip
+              role="button"
+              icon={Ellipsis}
+              label="More tags"
+              onPress={tagsField.showAllTags}
+            />
           )}
           {!tagsField.isInputOpen && (
             <ChoiceChip role="button" icon={Plus} label="Add tag" onPress={tagsField.openInput} />
@@ -41,7 +46,14 @@ export function TagsField({ knownTags }: { knownTags: readonly string[] }) {
           counter={`${countCodePoints(field.value.trim())} / ${MAX_TAG_LENGTH}`}
           error={fieldState.error?.message}
           onSubmitEditing={tagsField.submitNewTag}
-          trailing={<IconButton icon={Check} color="link" label="Add this tag" onPress={tagsField.submitNewTag} />}
+          trailing={
+            <IconButton
+              icon={Check}
+              color="link"
+              label="Add this tag"
+              onPress={tagsField.submitNewTag}
+            />
+          }
           {...field}
         />
       )}

@@ -17,7 +17,8 @@ interface IntervalBarProps {
 export function IntervalBar({ interval: { low, high }, color }: IntervalBarProps) {
   const backgroundColor = usePalette()[color];
   const axisLimit = Math.max(Math.abs(low), Math.abs(high)) * AXIS_PADDING_FACTOR;
-  const getPercent = (value: number) => 100 * getFraction(value, { min: -axisLimit, max: axisLimit });
+  const getPercent = (value: number) =>
+    100 * getFraction(value, { min: -axisLimit, max: axisLimit });
 
   return (
     <View aria-hidden className="gap-0.5">
@@ -28,14 +29,23 @@ export function IntervalBar({ interval: { low, high }, color }: IntervalBarProps
           style={{ left: `${getPercent(low)}%`, right: `${100 - getPercent(high)}%` }}
         >
           <View className="absolute inset-0 rounded-full opacity-45" style={{ backgroundColor }} />
-          <View className="size-4.5 rounded-full border-2 border-surface" style={{ backgroundColor }} />
+          <View
+            className="size-4.5 rounded-full border-2 border-surface"
+            style={{ backgroundColor }}
+          />
         </View>
         <View className="absolute inset-y-0 left-1/2 -ml-px w-0.5 rounded-full bg-foreground" />
       </View>
       <View className="flex-row">
-        <AppText variant="caption" hasScaleLimit tone="muted" className="flex-1">Lower</AppText>
-        <AppText variant="caption" hasScaleLimit tone="muted">0</AppText>
-        <AppText variant="caption" hasScaleLimit tone="muted" className="flex-1 text-right">Higher</AppText>
+        <AppText variant="caption" hasScaleLimit tone="muted" className="flex-1">
+          Lower
+        </AppText>
+        <AppText variant="caption" hasScaleLimit tone="muted">
+          0
+        </AppText>
+        <AppText variant="caption" hasScaleLimit tone="muted" className="flex-1 text-right">
+          Higher
+        </AppText>
       </View>
     </View>
   );

@@ -24,7 +24,12 @@ export function MetricPatternCard({ pattern }: { pattern: MetricPattern }) {
 
   return (
     <Card spokenLabel={describeMetricPattern(pattern, metric)}>
-      <CardHeader icon={metric.icon} color={metric.color} title={metric.fullLabel} subtitle={describeOutcome(comparison)} />
+      <CardHeader
+        icon={metric.icon}
+        color={metric.color}
+        title={metric.fullLabel}
+        subtitle={describeOutcome(comparison)}
+      />
       {comparison ? (
         <>
           <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
@@ -38,7 +43,10 @@ export function MetricPatternCard({ pattern }: { pattern: MetricPattern }) {
             </AppText>
           </View>
           {comparison.interval && (
-            <IntervalBar interval={comparison.interval} color={comparison.direction ? metric.color : 'muted'} />
+            <IntervalBar
+              interval={comparison.interval}
+              color={comparison.direction ? metric.color : 'muted'}
+            />
           )}
           <MeanColumns means={comparison.means} nightCounts={nightCounts} />
         </>

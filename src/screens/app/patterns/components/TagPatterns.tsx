@@ -31,7 +31,12 @@ export function TagPatterns({ checkIns }: { checkIns: readonly CheckInNight[] })
 
   return (
     <>
-      <ChipRow label="Tag" options={tags.map(getTagOption)} value={pattern.tag} onChange={selectTag} />
+      <ChipRow
+        label="Tag"
+        options={tags.map(getTagOption)}
+        value={pattern.tag}
+        onChange={selectTag}
+      />
       <SummaryCard pattern={pattern} />
       {hasEnoughNights(pattern.nightCounts) &&
         pattern.metrics.map((metricPattern) => (
