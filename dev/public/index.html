@@ -32,6 +32,10 @@
           contain: strict;
         }
       }
+      /* html2canvas measures text baselines with an inline image, which Tailwind's reset makes a block. */
+      img {
+        display: inline;
+      }
     </style>
   </head>
   <body>
