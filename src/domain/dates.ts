@@ -34,6 +34,11 @@ export function getMinuteOfDay(instant: Instant, offsetMin: number): number {
   return Math.floor(instant / MINUTE_MS + offsetMin) % MINUTES_PER_DAY;
 }
 
+/** Wraps `minute` around midnight in both directions: −10 becomes 1430. */
+export function wrapMinuteOfDay(minute: number): number {
+  return ((minute % MINUTES_PER_DAY) + MINUTES_PER_DAY) % MINUTES_PER_DAY;
+}
+
 export function floorToMinute(instant: Instant): Instant {
   return Math.floor(instant / MINUTE_MS) * MINUTE_MS;
 }

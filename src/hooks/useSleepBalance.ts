@@ -11,6 +11,7 @@ import { suggestBedtime, type SuggestedBedtime } from '@/domain/sleep/suggested-
 import { useLiveQuery } from './useLiveQuery';
 
 export interface SleepBalanceReport {
+  date: LocalDate;
   balance: SleepBalance;
   /** Tonight's bedtime. Null on a past date, and while the balance has too few nights. */
   bedtime: SuggestedBedtime | null;
@@ -28,7 +29,7 @@ export function useSleepBalance(date: LocalDate) {
       const range = getTrailingRange(date, BALANCE_FORMULA.lookbackDayCount);
       const sleepDays = await readSleepDays(orm, range, clock.now());
       const balance = computeSleepBalance(sleepDays, sleepGoalMin);
-      return { balance, bedtime: isToday ? suggestBedtime(sleepDays, balance) : null };
+      return { date, balance, bedtime: isToday ? suggestBedtime(sleepDays, balance) : null };
     },
   });
 }

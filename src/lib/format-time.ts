@@ -1,4 +1,10 @@
-import { getMinuteOfDay, MINUTE_MS, MINUTES_PER_DAY, type Instant } from '@/domain/dates';
+import {
+  getMinuteOfDay,
+  MINUTE_MS,
+  MINUTES_PER_DAY,
+  wrapMinuteOfDay,
+  type Instant,
+} from '@/domain/dates';
 import type { Preferences } from '@/domain/settings';
 import { roundHalfUp } from '@/domain/statistics';
 import { formatCount } from './format-number';
@@ -15,8 +21,7 @@ function splitMinutes(totalMinutes: number) {
 
 /** "23:15" or "11:15 PM". `minuteOfDay` wraps around midnight in both directions. */
 export function formatMinuteOfDay(minuteOfDay: number, clock: ClockFormat): string {
-  const remainder = roundHalfUp(minuteOfDay) % MINUTES_PER_DAY;
-  const { hours, minutes } = splitMinutes((remainder + MINUTES_PER_DAY) % MINUTES_PER_DAY);
+  const { hours, minutes } = splitMinutes(wrapMinuteOfDay(roundHalfUp(minuteOfDay)));
   if (clock === '24') return `${padTwoDigits(hours)}:${padTwoDigits(minutes)}`;
   return `${hours % 12 || 12}:${padTwoDigits(minutes)} ${hours < 12 ? 'AM' : 'PM'}`;
 }

@@ -1,6 +1,13 @@
-import { getMinuteOfDay, MINUTES_PER_DAY } from '../dates';
+import {
+  floorToMinute,
+  getMinuteOfDay,
+  MINUTE_MS,
+  MINUTES_PER_DAY,
+  wrapMinuteOfDay,
+} from '../dates';
 import { computeCircularStats, computeMean, isPresent, roundHalfUp } from '../statistics';
 import type { Night } from './night';
+import { getOffsetChangeMin } from './night-details';
 import type { SleepDay } from './sleep-days';
 
 export const MIN_CONSISTENCY_NIGHT_COUNT = 5;
@@ -31,8 +38,20 @@ export function computeSleepTiming(nights: readonly Night[]): SleepTiming | null
   return {
     nightCount: nights.length,
     meanAsleepMin: computeMean(nights.map((night) => night.asleepMin)),
-    meanBedtime: roundHalfUp(bedtimes.mean) % MINUTES_PER_DAY,
-    meanWake: roundHalfUp(wakes.mean) % MINUTES_PER_DAY,
+    meanBedtime: wrapMinuteOfDay(roundHalfUp(bedtimes.mean)),
+    meanWake: wrapMinuteOfDay(roundHalfUp(wakes.mean)),
     consistencyMin: nights.length >= MIN_CONSISTENCY_NIGHT_COUNT ? bedtimes.sd : null,
   };
+}
+
+/**
+ * Returns the wall-clock bedtime and wake of `night` in minutes that do not wrap at midnight.
+ * `start` is within 12 hours of `meanBedtime`, so that 23:50 and 00:10 are 20 minutes apart.
+ */
+export function getClockSpan(night: Night, meanBedtime: number) {
+  const origin = meanBedtime - MINUTES_PER_DAY / 2;
+  const bedtime = getMinuteOfDay(night.bedtime, night.bedtimeOffsetMin);
+  const start = origin + wrapMinuteOfDay(bedtime - origin);
+  const elapsedMin = (floorToMinute(night.wake) - floorToMinute(night.bedtime)) / MINUTE_MS;
+  return { start, end: start + elapsedMin + getOffsetChangeMin(night) };
 }

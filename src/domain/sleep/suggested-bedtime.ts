@@ -1,4 +1,4 @@
-import { MINUTES_PER_DAY } from '../dates';
+import { wrapMinuteOfDay } from '../dates';
 import { computeMean, roundHalfUp } from '../statistics';
 import { BALANCE_FORMULA, type SleepBalance } from './sleep-balance';
 import type { SleepDay } from './sleep-days';
@@ -9,6 +9,8 @@ export const BEDTIME_FORMULA = {
   maxCatchUpMin: 30,
   maxAdvanceMin: 60,
   stepMin: 5,
+  /** Fractions are rounded to the printed precision, so that the printed steps are exact. */
+  decimals: 2,
 } as const;
 
 /** Keeps the division by efficiency finite. */
@@ -35,16 +37,13 @@ export interface SuggestedBedtime {
   isLimited: boolean;
 }
 
-function wrapToDay(minute: number): number {
-  return ((minute % MINUTES_PER_DAY) + MINUTES_PER_DAY) % MINUTES_PER_DAY;
-}
-
 function computeSleepTarget({ goalMin, shortfallMin }: SleepBalance, usualEfficiency: number) {
+  const { catchUpNightCount, maxCatchUpMin, decimals } = BEDTIME_FORMULA;
   const owedMin = Math.max(0, shortfallMin);
-  const uncappedCatchUpMin = owedMin / BEDTIME_FORMULA.catchUpNightCount;
-  const catchUpMin = Math.min(uncappedCatchUpMin, BEDTIME_FORMULA.maxCatchUpMin);
+  const uncappedCatchUpMin = roundHalfUp(owedMin / catchUpNightCount, decimals);
+  const catchUpMin = Math.min(uncappedCatchUpMin, maxCatchUpMin);
   const targetAsleepMin = goalMin + catchUpMin;
-  const targetInBedMin = (100 * targetAsleepMin) / usualEfficiency;
+  const targetInBedMin = roundHalfUp((100 * targetAsleepMin) / usualEfficiency);
   return { goalMin, owedMin, uncappedCatchUpMin, catchUpMin, targetAsleepMin, targetInBedMin };
 }
 
@@ -53,32 +52,32 @@ export function suggestBedtime(
   sleepDays: readonly SleepDay[],
   balance: SleepBalance,
 ): SuggestedBedtime | null {
-  const { maxAdvanceMin, stepMin } = BEDTIME_FORMULA;
+  const { maxAdvanceMin, stepMin, decimals } = BEDTIME_FORMULA;
   const nights = listNights(sleepDays.slice(-BALANCE_FORMULA.lookbackDayCount));
   const timing = computeSleepTiming(nights);
   if (!timing || balance.status === 'insufficientNights') return null;
 
   const { nightCount, meanBedtime: usualBedtime, meanWake: usualWake } = timing;
   const meanEfficiency = computeMean(nights.map((night) => night.efficiency));
-  const usualEfficiency = Math.max(MIN_EFFICIENCY, meanEfficiency);
+  const usualEfficiency = Math.max(MIN_EFFICIENCY, roundHalfUp(meanEfficiency, decimals));
   const target = computeSleepTarget(balance, usualEfficiency);
 
   // Counted back from `usualWake` without wrapping, so that they compare across midnight.
   const unrounded = usualWake - target.targetInBedMin;
   const rounded = roundHalfUp(unrounded / stepMin) * stepMin;
-  const limit = usualWake - wrapToDay(usualWake - usualBedtime) - maxAdvanceMin;
+  const limit = usualWake - wrapMinuteOfDay(usualWake - usualBedtime) - maxAdvanceMin;
   const earliest = Math.ceil(limit / stepMin) * stepMin;
 
   return {
-    minuteOfDay: wrapToDay(Math.max(rounded, earliest)),
+    minuteOfDay: wrapMinuteOfDay(Math.max(rounded, earliest)),
     nightCount,
     usualBedtime,
     usualWake,
     usualEfficiency,
     ...target,
-    unroundedBedtime: wrapToDay(unrounded),
-    roundedBedtime: wrapToDay(rounded),
-    earliestBedtime: wrapToDay(earliest),
+    unroundedBedtime: wrapMinuteOfDay(unrounded),
+    roundedBedtime: wrapMinuteOfDay(rounded),
+    earliestBedtime: wrapMinuteOfDay(earliest),
     isLimited: earliest > rounded,
   };
 }

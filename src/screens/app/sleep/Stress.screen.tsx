@@ -1,6 +1,59 @@
-import { AppPage } from '@/layouts/AppPage.layout';
-import { DetailHeader } from '@/layouts/DetailHeader';
+import { CardSkeleton } from '@/components/CardSkeleton';
+import { MetricTrendCard } from '@/components/metrics/MetricTrendCard';
+import { QueryView } from '@/components/QueryView';
+import type { DayReport } from '@/domain/day-report.types';
+import { useMetricReader } from '@/hooks/useDayReport';
+import { DayDetailPage } from '@/layouts/DayDetail.layout';
+import { CoverageMeter } from './components/CoverageMeter';
+import { MissingScoreCard } from './components/MissingScoreCard';
+import { StressPhasesCard } from './components/StressPhasesCard';
+import { StressSummaryCard } from './components/StressSummaryCard';
+import { StressWindowCard } from './components/StressWindowCard';
+import { useSleepDetail } from './hooks/useSleepDetail';
+
+function ScoreSection({ report }: { report: DayReport }) {
+  const readMetric = useMetricReader();
+  const reading = readMetric(report, 'stress');
+  if (reading.value !== null) return <StressSummaryCard reading={reading} />;
+
+  const score = report.scores?.stress;
+  const isCoverageLow = reading.absence.kind === 'insufficientHeartRate';
+  return (
+    <MissingScoreCard reading={reading}>
+      {isCoverageLow && score?.value === null && 'readingCount' in score.absence && (
+        <CoverageMeter coverage={score.absence} />
+      )}
+    </MissingScoreCard>
+  );
+}
+
+function CurveSection({ report }: { report: DayReport }) {
+  const detailQuery = useSleepDetail(report.day.localDate);
+  return (
+    <QueryView query={detailQuery} skeleton={<CardSkeleton chartHeight={320} />}>
+      {({ night, stressCurve }) =>
+        night &&
+        stressCurve && (
+          <>
+            <StressWindowCard night={night} curve={stressCurve} />
+            <StressPhasesCard curve={stressCurve} />
+          </>
+        )
+      }
+    </QueryView>
+  );
+}
 
 export function StressScreen() {
-  return <AppPage header={<DetailHeader title="Stress" />} />;
+  return (
+    <DayDetailPage title="Stress" scoreKind="stress">
+      {(report) => (
+        <>
+          <ScoreSection report={report} />
+          <CurveSection report={report} />
+          <MetricTrendCard metricKey="stress" endDate={report.day.localDate} />
+        </>
+      )}
+    </DayDetailPage>
+  );
 }

@@ -1,0 +1,58 @@
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { CardHeader } from '@/components/CardHeader';
+import { WellnessNote } from '@/components/explanation/WellnessNote';
+import { QueryView } from '@/components/QueryView';
+import { useSettings } from '@/contexts/runtime-context';
+import type { DayReport } from '@/domain/day-report.types';
+import { useSleepBalance } from '@/hooks/useSleepBalance';
+import { DayDetailPage } from '@/layouts/DayDetail.layout';
+import { BalanceHeadline } from './components/BalanceHeadline';
+import { BalanceProgress } from './components/BalanceProgress';
+import { CalculationCards } from './components/CalculationCards';
+import { explainBalance } from './lib/balance-explanation';
+import { describeMissingNights } from './lib/balance-text';
+import { explainBedtime } from './lib/bedtime-explanation';
+
+function BalanceExplanation({ report }: { report: DayReport }) {
+  const { clock } = useSettings();
+  const balanceQuery = useSleepBalance(report.day.localDate);
+
+  return (
+    <QueryView query={balanceQuery}>
+      {({ balance, bedtime }) => (
+        <>
+          <Card>
+            <CardHeader title="Sleep balance" />
+            {balance.status === 'insufficientNights' ? (
+              <BalanceProgress
+                nightCount={balance.nights.length}
+                message={describeMissingNights(report)}
+              />
+            ) : (
+              <BalanceHeadline balance={balance} />
+            )}
+          </Card>
+          <CalculationCards {...explainBalance(balance)} />
+          {bedtime && (
+            <>
+              <AppText role="heading" variant="title" className="px-4.5 pt-4">
+                Bedtime tonight
+              </AppText>
+              <CalculationCards {...explainBedtime(bedtime, clock)} />
+            </>
+          )}
+          <WellnessNote />
+        </>
+      )}
+    </QueryView>
+  );
+}
+
+export function SleepBalanceInfoScreen() {
+  return (
+    <DayDetailPage title="How it adds up">
+      {(report) => <BalanceExplanation report={report} />}
+    </DayDetailPage>
+  );
+}
