@@ -46,7 +46,7 @@ export interface Trend {
   delta: number | null;
   /** The baseline of the last date of `range`. */
   baseline: Baseline | null;
-  /** Newest first. */
+  /** Newest first, back to the oldest one with a value. */
   weeks: WeeklyAverage[];
 }
 
@@ -93,6 +93,10 @@ export function buildTrend(
   const average = computeAverage(points, range);
   const previousRange = getTrailingRange(addDays(range.from, -1), countDays(range));
   const baselineRange = getTrailingRange(addDays(range.to, -1), BASELINE_DAY_COUNT);
+  const weeks = listWeeks(range, firstWeekday).map((week) => ({
+    range: week,
+    average: computeAverage(inputPoints, week),
+  }));
   return {
     range,
     points,
@@ -100,9 +104,6 @@ export function buildTrend(
     average,
     delta: computeDelta(average, computeAverage(inputPoints, previousRange)),
     baseline: computeBaseline(listFinalValues(inputPoints, baselineRange)),
-    weeks: listWeeks(range, firstWeekday).map((week) => ({
-      range: week,
-      average: computeAverage(inputPoints, week),
-    })),
+    weeks: weeks.slice(0, weeks.findLastIndex((week) => week.average !== null) + 1),
   };
 }
