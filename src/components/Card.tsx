@@ -1,6 +1,6 @@
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { tv } from 'tailwind-variants';
+import { cn, tv } from 'tailwind-variants';
 
 const getCardClasses = tv({
   base: 'gap-3 rounded-3xl bg-surface p-4.5',
@@ -11,11 +11,23 @@ export interface CardProps extends PropsWithChildren {
   /** Makes the card one screen-reader stop with this sentence. Omit it if the card holds controls. */
   spokenLabel?: string;
   onPress?: () => void;
+  /** A control below the content. It stays outside the card's own press area and spoken label. */
+  footer?: ReactNode;
   className?: string;
   testID?: string;
 }
 
-export function Card({ spokenLabel, onPress, className, ...viewProps }: CardProps) {
+export function Card({ footer, className, ...bodyProps }: CardProps) {
+  if (!footer) return <CardBody {...bodyProps} className={className} />;
+  return (
+    <View className={cn('rounded-3xl bg-surface', className)}>
+      <CardBody {...bodyProps} className="grow pb-3" />
+      <View className="px-4.5 pb-4.5">{footer}</View>
+    </View>
+  );
+}
+
+function CardBody({ spokenLabel, onPress, className, ...viewProps }: Omit<CardProps, 'footer'>) {
   if (onPress) {
     return (
       <Pressable
