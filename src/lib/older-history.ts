@@ -12,7 +12,6 @@ import { formatCount, formatNumber } from './format-number';
 
 export interface HistoryProgress {
   kind: 'loading';
-  /** "41 of 365 days" or "Back to March 2024". */
   message: string;
   /** Null while the end of the history is unknown. */
   percent: number | null;
@@ -29,17 +28,20 @@ interface HistoryOffer {
 
 type HistoryStatus = Pick<SyncStatus, 'connection' | 'coverage' | 'jobs'>;
 
+/** "41 of 365 days" or, for an open-ended job, "Back to March 2024". */
+export function formatJobProgress(job: SyncJob): string {
+  if (job.isOpenEnded) return `Back to ${formatMonthYear(addDays(job.cursorDate, 1))}`;
+  const { finishedDays, totalDays } = countJobDays(job);
+  return `${formatNumber(finishedDays)} of ${formatCount(totalDays, 'day')}`;
+}
+
 function describeProgress(backfill: SyncJob): HistoryProgress {
-  if (backfill.isOpenEnded) {
-    const message = `Back to ${formatMonthYear(addDays(backfill.cursorDate, 1))}`;
-    return { kind: 'loading', message, percent: null, canStop: true };
-  }
-  const { finishedDays, totalDays } = countJobDays(backfill);
+  const { isOpenEnded, progress } = backfill;
   return {
     kind: 'loading',
-    message: `${formatNumber(finishedDays)} of ${formatCount(totalDays, 'day')}`,
-    percent: backfill.progress,
-    canStop: totalDays > DEFAULT_HISTORY_DAY_COUNT,
+    message: formatJobProgress(backfill),
+    percent: isOpenEnded ? null : progress,
+    canStop: isOpenEnded || countJobDays(backfill).totalDays > DEFAULT_HISTORY_DAY_COUNT,
   };
 }
 

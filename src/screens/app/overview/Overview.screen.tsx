@@ -1,64 +1,29 @@
-import { useNavigation } from '@react-navigation/native';
-import Link from 'lucide-react-native/icons/link';
-import { Banner } from '@/components/Banner';
-import { Card } from '@/components/Card';
-import { CardHeader } from '@/components/CardHeader';
-import { QueryView } from '@/components/QueryView';
-import { SelectedDateStepper } from '@/components/SelectedDateStepper';
-import { useConnect } from '@/contexts/ConnectProvider';
-import { useSelectedDate } from '@/contexts/SelectedDateProvider';
-import { useDayReport, useMetricReader } from '@/hooks/useDayReport';
-import { useConnection } from '@/hooks/useSyncStatus';
+import { useDataset } from '@/contexts/runtime-context';
 import { AppPage } from '@/layouts/AppPage.layout';
-import { HeaderSlab } from '@/layouts/HeaderSlab';
-import { formatSpokenReading } from '@/lib/metrics/metric-reading';
-import { METRIC_KEYS } from '@/lib/metrics/metric-table';
+import { ConnectBanner } from './components/ConnectBanner';
+import { DayCards } from './components/DayCards';
+import { OverviewHeader } from './components/OverviewHeader';
+import { RejectedRecordsNote } from './components/RejectedRecordsNote';
+import { SyncChip } from './components/SyncChip';
+import { SyncNotice } from './components/SyncNotice';
+import { useRefresh } from './hooks/useRefresh';
 
+/** Each part subscribes to its own data, so that sync progress never renders the cards. */
 export function OverviewScreen() {
-  const navigation = useNavigation();
-  const reportQuery = useDayReport(useSelectedDate().date);
-  const readMetric = useMetricReader();
-  const { connect } = useConnect();
-  const isDisconnected = useConnection().data === null;
+  const { isSample } = useDataset();
+  const pullRefresh = useRefresh();
 
   return (
     <AppPage
-      header={
-        <HeaderSlab>
-          <SelectedDateStepper />
-        </HeaderSlab>
-      }
-      banner={
-        isDisconnected && (
-          <Banner
-            icon={Link}
-            text="Not connected"
-            action={{ label: 'Connect', onPress: connect }}
-          />
-        )
-      }
+      header={<OverviewHeader />}
+      banner={<ConnectBanner />}
+      onRefresh={pullRefresh.refresh}
+      isRefreshing={pullRefresh.isRefreshing}
     >
-      <QueryView query={reportQuery}>
-        {(report) =>
-          METRIC_KEYS.map((key) => {
-            const reading = readMetric(report, key);
-            const sentence = formatSpokenReading(reading);
-            return (
-              <Card
-                key={key}
-                spokenLabel={sentence}
-                onPress={() => navigation.navigate(reading.metric.detailRoute)}
-              >
-                <CardHeader
-                  title={reading.metric.label}
-                  icon={reading.metric.icon}
-                  subtitle={sentence}
-                />
-              </Card>
-            );
-          })
-        }
-      </QueryView>
+      {!isSample && <SyncChip />}
+      <SyncNotice />
+      <DayCards />
+      <RejectedRecordsNote />
     </AppPage>
   );
 }

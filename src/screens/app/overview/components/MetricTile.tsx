@@ -1,0 +1,19 @@
+import { View } from 'react-native';
+import { Tile } from '@/components/Tile';
+import type { MetricReading } from '@/lib/metrics/metric-reading';
+import { useMetricCardProps } from '../hooks/useMetricCardProps';
+import { MetricSpark } from './MetricSpark';
+import { ReadingSummary } from './ReadingSummary';
+
+export function MetricTile({ reading }: { reading: MetricReading }) {
+  const { label, icon, color } = reading.metric;
+  const cardProps = useMetricCardProps(reading);
+  return (
+    <Tile title={label} icon={icon} color={color} {...cardProps}>
+      <ReadingSummary reading={reading} />
+      <View className="mt-auto">
+        <MetricSpark reading={reading} />
+      </View>
+    </Tile>
+  );
+}

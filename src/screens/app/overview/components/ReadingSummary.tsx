@@ -1,0 +1,39 @@
+import { View } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { Delta } from '@/components/Delta';
+import { Figure } from '@/components/Figure';
+import type { MetricReading } from '@/lib/metrics/metric-reading';
+
+interface ReadingSummaryProps {
+  reading: MetricReading;
+  size?: 'sm' | 'md';
+  /** Replaces the metric's unit. */
+  unit?: string;
+}
+
+/** The figure over its delta, or a dash over the reason that there is none. */
+export function ReadingSummary({ reading, size, unit = reading.metric.unit }: ReadingSummaryProps) {
+  if (reading.value === null) {
+    return (
+      <View>
+        <Figure value="–" size={size} tone="muted" className="opacity-70" />
+        <Caption text={reading.absence.message} />
+      </View>
+    );
+  }
+  return (
+    <View>
+      <Figure value={reading.metric.formatValue(reading.value)} unit={unit} size={size} />
+      {reading.delta ? <Delta {...reading.delta} /> : <Caption text="No baseline yet" />}
+      {reading.isPartial && <Caption text="so far today" />}
+    </View>
+  );
+}
+
+export function Caption({ text }: { text: string }) {
+  return (
+    <AppText variant="caption" tone="muted">
+      {text}
+    </AppText>
+  );
+}

@@ -1,0 +1,54 @@
+import { Card } from '@/components/Card';
+import { CardHeader } from '@/components/CardHeader';
+import { CompactHypnogram } from '@/components/charts/Hypnogram';
+import { useSettings } from '@/contexts/runtime-context';
+import type { Night } from '@/domain/sleep/night';
+import { formatDuration, formatSpokenDuration, formatTime } from '@/lib/format-time';
+import type { MetricReading } from '@/lib/metrics/metric-reading';
+import { useMetricCardProps } from '../hooks/useMetricCardProps';
+import { ChartRow } from './ChartRow';
+import { Caption, ReadingSummary } from './ReadingSummary';
+
+interface SleepCardProps {
+  reading: MetricReading;
+  asleepMin: number | null;
+  night: Night | null;
+}
+
+export function SleepCard({ reading, asleepMin, night }: SleepCardProps) {
+  const { label, icon, color } = reading.metric;
+  const { clock } = useSettings();
+  const cardProps = useMetricCardProps(reading);
+
+  const times = night && [
+    formatTime(night.bedtime, night.bedtimeOffsetMin, clock),
+    formatTime(night.wake, night.wakeOffsetMin, clock),
+  ];
+  const sentences = [
+    cardProps.spokenLabel,
+    asleepMin !== null && `${formatSpokenDuration(asleepMin)} asleep.`,
+    times && `In bed from ${times.join(' to ')}.`,
+  ];
+  const hypnogram = night && night.segments.length > 0 && (
+    <CompactHypnogram segments={night.segments} start={night.bedtime} end={night.wake} />
+  );
+
+  return (
+    <Card {...cardProps} spokenLabel={sentences.filter(Boolean).join(' ')}>
+      <CardHeader
+        title={label}
+        icon={icon}
+        color={color}
+        trailing={times && <Caption text={times.join(' – ')} />}
+        hasChevron
+      />
+      <ChartRow chart={hypnogram}>
+        <ReadingSummary
+          reading={reading}
+          size="md"
+          unit={asleepMin === null ? undefined : `· ${formatDuration(asleepMin)}`}
+        />
+      </ChartRow>
+    </Card>
+  );
+}

@@ -1,0 +1,57 @@
+import type { Baseline } from '@/domain/baselines';
+import {
+  READINESS_FORMULA,
+  type ReadinessExplanation,
+  type ZScoreTerm,
+} from '@/domain/scores/readiness-score';
+import { roundHalfUp } from '@/domain/statistics';
+
+/** An input that moved the score by fewer points is not named. */
+const MIN_EFFECT_POINTS = 2;
+
+interface Driver {
+  name: string;
+  /** The input minus its baseline mean. */
+  difference: number;
+  /** The points that the input added, compared with a day at its baseline mean. */
+  effect: number;
+}
+
+function getVitalDriver(name: string, term: ZScoreTerm): Driver {
+  return {
+    name,
+    difference: term.reading - term.baseline.mean,
+    effect: term.points - READINESS_FORMULA.midpoint * term.weight,
+  };
+}
+
+/** A difference that rounds to zero reads "No change" on the input's own card. */
+function isNotable({ difference, effect }: Driver): boolean {
+  return Math.abs(effect) >= MIN_EFFECT_POINTS && roundHalfUp(Math.abs(difference)) > 0;
+}
+
+function formatClause({ name, difference }: Driver): string {
+  return `${name} is ${difference > 0 ? 'up' : 'down'}`;
+}
+
+/** Names the one or two inputs that moved readiness most: "HRV is up, but sleep score is down." */
+export function describeReadinessDrivers(
+  { hrvMs, restingHr, sleep }: ReadinessExplanation,
+  sleepBaseline: Baseline | null,
+): string {
+  const drivers = [getVitalDriver('HRV', hrvMs), getVitalDriver('resting heart rate', restingHr)];
+  if (sleepBaseline) {
+    const difference = sleep.part - sleepBaseline.mean;
+    drivers.push({ name: 'sleep score', difference, effect: difference * sleep.weight });
+  }
+
+  const [first, second] = drivers
+    .filter(isNotable)
+    .sort((left, right) => Math.abs(right.effect) - Math.abs(left.effect));
+  if (!first) return 'HRV and resting heart rate are steady.';
+
+  const opening = formatClause(first).replace(/^./, (letter) => letter.toUpperCase());
+  if (!second) return `${opening}.`;
+  const conjunction = Math.sign(first.effect) === Math.sign(second.effect) ? ' and' : ', but';
+  return `${opening}${conjunction} ${formatClause(second)}.`;
+}
