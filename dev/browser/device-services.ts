@@ -5,9 +5,9 @@ import type { DeviceServices } from '@/services/device/device.types';
 import { createKeyValueStore } from '@/services/device/key-value-store';
 import { networkMonitor } from '@/services/device/network-monitor';
 import { signInBrowser } from '@/services/device/sign-in-browser';
-import { sqliteDatabases } from '@/services/device/sqlite-databases';
 import { systemClock } from '@/services/device/system-clock';
 import { browserBackgroundScheduler } from './background-scheduler';
+import { browserDatabases } from './databases';
 import { browserFileService } from './file-service';
 import { readBrowserLocaleSettings } from './locale-settings';
 import { browserSecretStore } from './secret-store';
@@ -17,7 +17,7 @@ import { browserShareSheet } from './share-sheet';
 export function createBrowserDeviceServices(): DeviceServices {
   return {
     clock: systemClock,
-    databases: sqliteDatabases,
+    databases: browserDatabases,
     secrets: browserSecretStore,
     keyValues: createKeyValueStore(),
     network: networkMonitor,
