@@ -62,3 +62,17 @@ export function buildHeartRateDays(...spans) {
   }
   return [...bpmByDate].map(([utcDate, bpm]) => ({ utcDate, bpm }));
 }
+
+export function buildJournalEntry(localDate, overrides = {}) {
+  return {
+    id: localDate,
+    localDate,
+    mood: 3,
+    energy: 3,
+    tags: [],
+    note: '',
+    createdAt: 0,
+    updatedAt: 0,
+    ...overrides,
+  };
+}

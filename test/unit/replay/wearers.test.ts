@@ -1,37 +1,12 @@
 import { readFileSync } from 'node:fs';
-import path from 'node:path';
 import { readScores } from '@/db/scores.repository';
 import { countDays } from '@/domain/dates';
-import { startHealthService } from '@dev/health-service/server';
-import { getWearerEndTime, loadWearerFile } from '@dev/health-service/wearer';
-import { runReplay } from '@dev/replay/replay';
-
-const DATA_DIRECTORY = process.env.DAWNLINE_DATA;
-const describeWithData = DATA_DIRECTORY ? describe : describe.skip;
+import { describeWithData, getWearerDataPath, replayWearer } from '@test/support/replay';
 
 jest.setTimeout(60_000);
 
-async function replayWearer(name, getOptions) {
-  const wearer = loadWearerFile(path.join(DATA_DIRECTORY, 'wearers', `wearer-${name}.json.gz`));
-  const now = getWearerEndTime(wearer);
-  const service = await startHealthService({ wearer, now: () => now });
-  try {
-    const options = {
-      serviceUrl: service.url,
-      now,
-      timeZone: wearer.timeZone,
-      ...getOptions(wearer),
-    };
-    const { runtime, summary } = await runReplay(options);
-    const scores = await readScores(runtime.userDataset.database.reader, wearer);
-    return { summary, scores, requestCount: service.requests.length };
-  } finally {
-    await service.close();
-  }
-}
-
 function readExpectedScores(name) {
-  const filePath = path.join(DATA_DIRECTORY, 'wearers', 'expected', `wearer-${name}.csv`);
+  const filePath = getWearerDataPath('expected', `wearer-${name}.csv`);
   const [header, ...rows] = readFileSync(filePath, 'utf8')
     .trim()
     .split(/\r?\n/)
@@ -54,13 +29,13 @@ describeWithData('replay of real wearers over HTTP', () => {
   ])(
     'gives the expected scores for every day of wearer $name',
     async ({ name, birthYear, sex }) => {
-      const { scores } = await replayWearer(name, (wearer) => ({
+      const { wearer, database } = await replayWearer(name, (range) => ({
         birthYear,
         sex,
-        historyDayCount: countDays(wearer),
+        historyDayCount: countDays(range),
       }));
 
-      expect(scores).toMatchObject(readExpectedScores(name));
+      expect(await readScores(database.reader, wearer)).toMatchObject(readExpectedScores(name));
     },
   );
 
