@@ -84,7 +84,7 @@ export function describeFinding({ tag, metrics }: TagPattern): string {
 export function describeBasis({ nightCounts, unrecordedNightCount }: TagPattern): string {
   if (hasEnoughNights(nightCounts)) return `From ${describeNightCounts(nightCounts)}.`;
 
-  const requirement = `A comparison needs ${MIN_NIGHTS_PER_SIDE} nights on each side, so check in on ordinary days too.`;
+  const requirement = `Keep checking in, on days with this tag and without it. Each side needs ${MIN_NIGHTS_PER_SIDE} nights.`;
   if (unrecordedNightCount === 0) return requirement;
   return `${requirement} ${formatCount(unrecordedNightCount, 'day has', 'days have')} a check-in but no recorded night yet.`;
 }

@@ -35,7 +35,7 @@ export function DeleteEntryButton({ entry, onDeleted }: DeleteEntryButtonProps) 
       />
       <ConfirmDialog
         isOpen={isConfirming}
-        title="Delete this check-in?"
+        title="Delete check-in?"
         message={describeEntry(entry, today)}
         actions={[
           {

@@ -25,7 +25,7 @@ const SAVE_FAILURE_MESSAGE = 'This check-in couldn’t be saved. It’s still he
 /** Shown beside Save, because an invalid field may have scrolled out of view. */
 function summarizeErrors(errors: FieldErrors<EntryFormValues>): string | undefined {
   const nouns = VALIDATED_FIELDS.filter(({ name }) => errors[name]).map(({ noun }) => noun);
-  return nouns.length > 0 ? `Not saved yet. Check ${formatList(nouns)}.` : undefined;
+  return nouns.length > 0 ? `To save, check ${formatList(nouns)}.` : undefined;
 }
 
 export function EntryForm(options: EntryFormOptions) {

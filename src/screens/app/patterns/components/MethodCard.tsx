@@ -9,7 +9,7 @@ const TITLE = 'How to read this';
 const PARAGRAPHS = [
   'Nights after days with the tag are compared with nights after your other check-ins. Days without a check-in are left out.',
   `Each difference comes with a ${CONFIDENCE_PERCENT}% range, which shows how far chance could have moved it. It counts as clear only when the whole range is on one side of zero.`,
-  'A pattern shows what goes together, not why. Something else about those days may be behind it.',
+  'A pattern shows what goes together, not why. Those days may differ in other ways too.',
 ];
 
 export function MethodCard() {

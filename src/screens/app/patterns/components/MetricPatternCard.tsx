@@ -51,7 +51,12 @@ export function MetricPatternCard({ pattern }: { pattern: MetricPattern }) {
           <MeanColumns means={comparison.means} nightCounts={nightCounts} />
         </>
       ) : (
-        <NightProgress nightCounts={nightCounts} color={metric.color} />
+        <>
+          <NightProgress nightCounts={nightCounts} color={metric.color} />
+          <AppText variant="caption" tone="muted">
+            Only nights that have this figure count.
+          </AppText>
+        </>
       )}
     </Card>
   );

@@ -20,7 +20,7 @@ export function TagPatterns({ checkIns }: { checkIns: readonly CheckInNight[] })
         icon={ChartScatter}
         color="sleep"
         title={NOT_ENOUGH_CHECK_INS}
-        message={`None of your check-ins has a tag so far. After ${MIN_NIGHTS_PER_SIDE} nights with a tag and ${MIN_NIGHTS_PER_SIDE} without it, you’ll see how they compare.`}
+        message={`Tag your check-ins with what shaped the day. After ${MIN_NIGHTS_PER_SIDE} nights with a tag and ${MIN_NIGHTS_PER_SIDE} without it, you’ll see how they compare.`}
         action={{
           label: 'Go to Journal',
           onPress: () => navigation.navigate('Main', { screen: 'Journal' }, { pop: true }),
