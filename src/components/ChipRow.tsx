@@ -48,7 +48,9 @@ export function ChipRow<Value extends ChoiceValue>({
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       onLayout={(event) => handleRowLayout(event.nativeEvent.layout)}
-      className="-mx-4 -my-1 shrink-0 grow-0"
+      // ScrollView's own flex style takes precedence over a class.
+      style={{ flexGrow: 0, flexShrink: 0 }}
+      className="-mx-4 -my-1"
       contentContainerClassName="gap-2 px-4"
     >
       {options.map(({ value: chipValue, ...chipProps }) => (
