@@ -4,7 +4,7 @@ import { AppText } from '@/components/AppText';
 export function WellnessNote() {
   return (
     <AppText variant="caption" tone="muted" className="px-4 text-center">
-      A wellness estimate from your own history. Not a diagnosis.
+      A wellness estimate from your own history. Not&nbsp;a&nbsp;diagnosis.
     </AppText>
   );
 }

@@ -1,6 +1,4 @@
-import { Card } from '@/components/Card';
-import { IconBadge } from '@/components/IconBadge';
-import { AbsenceNote } from '@/components/metrics/AbsenceNote';
+import { AbsenceCard } from '@/components/metrics/AbsenceCard';
 import { MetricTrendCard } from '@/components/metrics/MetricTrendCard';
 import { SectionLabel } from '@/components/SectionLabel';
 import { useMetricReader } from '@/hooks/useDayReport';
@@ -17,12 +15,7 @@ export function FitnessAgeScreen() {
         const age = report.scores?.age;
         return (
           <>
-            {reading.value === null && (
-              <Card className="items-center">
-                <IconBadge icon={reading.metric.icon} color={reading.metric.color} size={64} />
-                <AbsenceNote absence={reading.absence} />
-              </Card>
-            )}
+            {reading.value === null && <AbsenceCard reading={reading} />}
             {age && age.value !== null && (
               <>
                 <AgeSummaryCard age={age} />

@@ -17,6 +17,7 @@ import { AppPage } from '@/layouts/AppPage.layout';
 import { TabHeader } from '@/layouts/TabHeader';
 import { formatShortDate } from '@/lib/format-date';
 import { METRIC_KEYS, type MetricKey } from '@/lib/metrics/metric-table';
+import { MetricSetupCard } from './components/MetricSetupCard';
 import { WeeklyAveragesCard } from './components/WeeklyAveragesCard';
 
 export function TrendsScreen() {
@@ -45,6 +46,7 @@ export function TrendsScreen() {
               <TrendRangeControl value={dayCount} onChange={setDayCount} />
               <TrendChart trend={trend} />
             </Card>
+            {trend.recordedDayCount === 0 && <MetricSetupCard metricKey={metricKey} date={date} />}
             <OlderHistoryCard neededFromDate={trend.range.from} />
             {trend.average && (
               <WeeklyAveragesCard key={trend.range.from} trend={trend} today={today} />

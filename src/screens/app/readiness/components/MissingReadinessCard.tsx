@@ -1,9 +1,5 @@
-import { View } from 'react-native';
-import { Card } from '@/components/Card';
-import { ArcGauge } from '@/components/charts/ArcGauge';
 import { ContributionBar } from '@/components/charts/ContributionBar';
-import { Icon } from '@/components/Icon';
-import { AbsenceNote } from '@/components/metrics/AbsenceNote';
+import { AbsenceCard } from '@/components/metrics/AbsenceCard';
 import { MIN_BASELINE_VALUE_COUNT } from '@/domain/baselines';
 import type { ScoreResults } from '@/domain/scores/day-scores';
 import type { AbsentReading } from '@/lib/metrics/metric-reading';
@@ -13,20 +9,13 @@ interface MissingReadinessCardProps {
   score?: ScoreResults['readiness'];
 }
 
-export function MissingReadinessCard({
-  reading: { metric, absence },
-  score,
-}: MissingReadinessCardProps) {
+export function MissingReadinessCard({ reading, score }: MissingReadinessCardProps) {
+  const { absence, metric } = reading;
   const cause = score?.value === null ? score.absence : null;
+  // `absence` differs from `cause` while the baseline's days are still loading.
   const showsProgress = absence.kind === 'buildingBaseline' && cause?.reason === 'buildingBaseline';
   return (
-    <Card>
-      <View className="-mb-3 items-center">
-        <ArcGauge value={null} max={100} color={metric.color} size={112}>
-          <Icon icon={metric.icon} color={metric.color} size={36} />
-        </ArcGauge>
-      </View>
-      <AbsenceNote absence={absence} />
+    <AbsenceCard reading={reading}>
       {showsProgress && (
         <ContributionBar
           segments={Array.from({ length: cause.valueCount }, () => ({
@@ -37,6 +26,6 @@ export function MissingReadinessCard({
           summary={`${cause.valueCount} of ${MIN_BASELINE_VALUE_COUNT} nights recorded`}
         />
       )}
-    </Card>
+    </AbsenceCard>
   );
 }

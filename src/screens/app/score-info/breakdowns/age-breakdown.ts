@@ -14,7 +14,7 @@ const NORM_GROUPS = { female: 'Women', male: 'Men', unspecified: 'Women and men'
 const STEPS = {
   tableAge: {
     title: 'Age of your VO₂ max',
-    note: `The age at which your latest VO₂ max of the last ${vo2maxDayCount} days is the average. Averages are from the HUNT3 study (Loe and others, PLoS ONE, 2013).`,
+    note: `Your latest VO₂ max, from the last ${vo2maxDayCount} days, is matched to the age that has it on average in the HUNT3 study (Loe and others, PLoS ONE, 2013).`,
   },
   midpoint: {
     title: 'Halfway to your age',
@@ -22,7 +22,7 @@ const STEPS = {
   },
   weeklyChange: {
     title: 'Since last week',
-    note: `The same steps with the VO₂ max of ${deltaDayCount} days earlier.`,
+    note: `Repeats the steps with the VO₂ max of ${deltaDayCount} days earlier and the same age, so that New Year adds nothing.`,
   },
 };
 

@@ -4,7 +4,7 @@ import { formatNumber } from '@/lib/format-number';
 // No fixed number of decimals makes every printed line agree with a calculator. A breakdown
 // therefore works back from the score, and rounds each stored figure only as far as the next line allows.
 
-const MAX_DECIMALS = 8;
+const MAX_DECIMALS = 10;
 
 /** A stored figure as it is printed. */
 export interface Rounded {

@@ -15,7 +15,7 @@ const STEPS = {
   duration: {
     title: 'Duration',
     weight: formatWeight(SLEEP_WEIGHTS.duration),
-    note: `${targetMin / 60} hours asleep, or ${targetMin} minutes, earn the full 100.`,
+    note: `${targetMin / 60} hours (${targetMin} min) earn the full 100.`,
   },
   stages: {
     title: 'Stage balance',
@@ -80,7 +80,7 @@ function listStageRows(term: StageTerm, part: Rounded): ExplanationRow[] {
   const stageSum = [minutes.deep, minutes.light, minutes.rem].map(formatExact).join(' + ');
   const formula = `100 − ${deepPenalty.text} − ${remPenalty.text}`;
   return [
-    { label: 'Deep, light, REM', value: `${stageSum} = ${formatExact(totalMin)} min` },
+    { label: 'All stages', value: `${stageSum} = ${formatExact(totalMin)} min` },
     ...listPenaltyRows(deep, totalMin, deepPenalty),
     ...listPenaltyRows(rem, totalMin, remPenalty),
     {
@@ -101,7 +101,7 @@ function listEfficiencyRows(
   );
   return [
     { label: 'In bed', value: `${inBed.text} min` },
-    { label: 'As 0–100', value: formatCappedShare(asleepMin, inBed.value, part) },
+    { label: 'Rounded', value: formatCappedShare(asleepMin, inBed.value, part) },
   ];
 }
 

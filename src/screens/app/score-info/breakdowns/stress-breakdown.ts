@@ -14,7 +14,7 @@ const STEPS = {
   },
   excess: {
     title: 'Heart rate above resting',
-    note: 'Each minute counts the beats above your resting heart rate. A minute at or below it counts 0.',
+    note: 'Each minute counts its beats above your resting heart rate, or 0 if it has none.',
   },
   scale: {
     title: 'The 0–100 scale',

@@ -7,6 +7,7 @@ import type { LocalDate } from '@/domain/dates';
 import type { MetricTrend } from '@/hooks/useTrend';
 import { formatDateRange } from '@/lib/format-date';
 import { formatCount } from '@/lib/format-number';
+import { getBarScale } from '../bar-scale';
 
 /** A 30-day range touches at most this many weeks. */
 const COLLAPSED_WEEK_COUNT = 6;
@@ -19,19 +20,24 @@ interface WeeklyAveragesCardProps {
 export function WeeklyAveragesCard({ trend: { metric, weeks }, today }: WeeklyAveragesCardProps) {
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleWeeks = isExpanded ? weeks : weeks.slice(0, COLLAPSED_WEEK_COUNT);
-  const max = metric.upperLimit ?? Math.max(...weeks.map(({ average }) => average?.mean ?? 0));
+  const { min, max } = metric.upperLimit
+    ? { min: 0, max: metric.upperLimit }
+    : getBarScale(weeks.flatMap(({ average }) => average?.mean ?? []));
 
   return (
     <Card>
-      <CardHeader title="Weekly averages" />
+      <CardHeader
+        title="Weekly averages"
+        subtitle={min > 0 ? `Bars start at ${metric.formatWithUnit(min)}` : undefined}
+      />
       {visibleWeeks.map(({ range, average }) => (
         <Meter
           key={range.from}
           label={range.to === today ? 'This week' : formatDateRange(range)}
           valueText={average ? metric.formatWithUnit(average.mean) : '—'}
           detail={`· ${formatCount(average?.valueCount ?? 0, 'day')}`}
-          value={average?.mean ?? null}
-          max={max}
+          value={average && average.mean - min}
+          max={max - min}
           color={metric.color}
         />
       ))}

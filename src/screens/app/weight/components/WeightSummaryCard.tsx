@@ -3,7 +3,7 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Delta } from '@/components/Delta';
 import { Figure } from '@/components/Figure';
-import { IconBadge } from '@/components/IconBadge';
+import { AbsenceCard } from '@/components/metrics/AbsenceCard';
 import { AbsenceNote } from '@/components/metrics/AbsenceNote';
 import { BaselineComparison } from '@/components/metrics/BaselineComparison';
 import { useSettings } from '@/contexts/runtime-context';
@@ -36,13 +36,10 @@ interface WeightSummaryCardProps extends Pick<DayReport, 'latestWeight'> {
 export function WeightSummaryCard({ reading, latestWeight }: WeightSummaryCardProps) {
   const { metric } = reading;
   if (reading.value === null) {
+    if (!latestWeight) return <AbsenceCard reading={reading} />;
     return (
-      <Card className="items-center">
-        {latestWeight ? (
-          <EarlierWeighIn {...latestWeight} />
-        ) : (
-          <IconBadge icon={metric.icon} color={metric.color} size={64} />
-        )}
+      <Card>
+        <EarlierWeighIn {...latestWeight} />
         <AbsenceNote absence={reading.absence} />
       </Card>
     );
