@@ -36,6 +36,7 @@ const createNativeProject = (platform) => ({
 });
 
 module.exports = {
+  testTimeout: 30_000,
   projects: [
     {
       displayName: 'unit',
@@ -43,6 +44,8 @@ module.exports = {
       testMatch: ['<rootDir>/test/unit/**/*.test.ts'],
       moduleNameMapper,
       transform: { '\\.ts$': '@swc/jest' },
+      // Global lookups are slow in Jest's sandbox, and Drizzle makes thousands per statement.
+      sandboxInjectedGlobals: ['Array', 'JSON', 'Math', 'Object', 'Symbol'],
     },
     createNativeProject('ios'),
     createNativeProject('android'),
