@@ -41,10 +41,8 @@ export function createTokenManager(options: TokenManagerOptions): TokenManager {
 
     const refreshed = await oauthClient.exchangeRefreshToken(stored.refreshToken);
     // Saving must not undo a disconnect or a new sign-in that happened during the request.
-    const current = await loadTokens();
-    if (current.refreshToken !== stored.refreshToken) return current.accessToken;
-    await tokenStore.save(refreshed).catch(throwStoreError);
-    return refreshed.accessToken;
+    await tokenStore.compareAndSet(stored, refreshed).catch(throwStoreError);
+    return (await loadTokens()).accessToken;
   }
 
   function replaceAccessToken(staleToken: string): Promise<string> {
