@@ -1,6 +1,6 @@
 import { inArray } from 'drizzle-orm';
 import { toUtcDate, type DateRange, type LocalDate } from '@/domain/dates';
-import { sliceHeartRate, type TimeWindow } from '@/domain/heart-rate';
+import { mergeHeartRateDays, sliceHeartRate, type TimeWindow } from '@/domain/heart-rate';
 import type { HeartRateDay } from '@/domain/records';
 import type { Orm } from './database.types';
 import type { StoreOptions } from './dated-records';
@@ -32,7 +32,11 @@ export async function storeHeartRateDays(
   const storedByDate = new Map(storedDays.map((day) => [day.utcDate, day.bpm]));
   const newDates = new Set(days.map((day) => day.utcDate));
 
-  const changedDays = days.filter(({ utcDate, bpm }) => {
+  const newDays = days.map((day) => {
+    const storedDay = storedDays.find(({ utcDate }) => utcDate === day.utcDate);
+    return storedDay && !isComplete ? mergeHeartRateDays(day, storedDay) : day;
+  });
+  const changedDays = newDays.filter(({ utcDate, bpm }) => {
     const storedBpm = storedByDate.get(utcDate);
     return !storedBpm || bpm.some((value, index) => value !== storedBpm[index]);
   });

@@ -1,12 +1,14 @@
 import { and, desc, eq, gte, inArray, lt, lte, sum, type SQL } from 'drizzle-orm';
 import type { DataType, ReadRequest, ReadResult } from '@/domain/data-types';
-import type { DateRange } from '@/domain/dates';
+import { addDays, type DateRange } from '@/domain/dates';
 import type { ReadJobKind } from '@/domain/sync.types';
 import type { Orm } from './database.types';
-import { partialReads, pendingReads } from './schema/sync';
+import { connections, partialReads, pendingReads } from './schema/sync';
 import { insertRows, isWithin } from './statements';
 
 type ReadTable = typeof pendingReads | typeof partialReads;
+
+type PartialReadRow = typeof partialReads.$inferSelect;
 
 interface PendingReadFilter {
   jobKind?: ReadJobKind;
@@ -59,6 +61,8 @@ export async function listLoadingTypes(orm: Orm, range: DateRange): Promise<Data
   const rows = await orm
     .selectDistinct({ type: pendingReads.type })
     .from(pendingReads)
+    // Without a connection, the pending reads wait for a reconnect and nothing is loading.
+    .crossJoin(connections)
     .where(and(matchesFilter({ jobKind: 'backfill' }), isOverlapping(pendingReads, range)));
   return rows.map((row) => row.type);
 }
@@ -76,23 +80,36 @@ export async function deletePendingReads(orm: Orm, filter: PendingReadFilter): P
   await orm.delete(pendingReads).where(matchesFilter(filter));
 }
 
+/** Returns the parts of a partial read outside the range of `result`, as reads not yet repeated. */
+function subtractRead(row: PartialReadRow, { range, rejectedCount }: ReadResult): PartialReadRow[] {
+  const remainingCount = Math.max(0, row.rejectedCount - rejectedCount);
+  const olderPart = { ...row, toDate: addDays(range.from, -1) };
+  const newerPart = { ...row, fromDate: addDays(range.to, 1) };
+  return [olderPart, newerPart]
+    .filter((part) => part.fromDate <= part.toDate)
+    .map((part, index) => ({
+      ...part,
+      // The dates of the rejected records are unknown, so one part carries their count.
+      rejectedCount: index === 0 ? remainingCount : 0,
+      attemptCount: 0,
+    }));
+}
+
 /** Removes the pending reads that `result` covers, and records whether it rejected any records. */
 export async function recordReadResult(orm: Orm, result: ReadResult): Promise<void> {
+  const { type, range, rejectedCount } = result;
   await orm.delete(pendingReads).where(isCoveredBy(pendingReads, result));
-  if (result.rejectedCount === 0) {
-    await orm.delete(partialReads).where(isCoveredBy(partialReads, result));
-    return;
-  }
 
   const superseded = await orm
     .delete(partialReads)
-    .where(and(eq(partialReads.type, result.type), isOverlapping(partialReads, result.range)))
+    .where(and(eq(partialReads.type, type), isOverlapping(partialReads, range)))
     .returning();
-  await orm.insert(partialReads).values({
-    ...toColumns(result),
-    rejectedCount: result.rejectedCount,
-    attemptCount: Math.max(0, ...superseded.map((row) => row.attemptCount)) + 1,
-  });
+  const rows = superseded.flatMap((row) => subtractRead(row, result));
+  if (rejectedCount > 0) {
+    const attemptCount = Math.max(0, ...superseded.map((row) => row.attemptCount)) + 1;
+    rows.push({ ...toColumns(result), rejectedCount, attemptCount });
+  }
+  await insertRows(orm, partialReads, rows);
 }
 
 /** Returns the partial reads with fewer than `maxAttemptCount` attempts. */

@@ -1,5 +1,6 @@
 import { inArray } from 'drizzle-orm';
-import { mergeDailyMetrics, mergeHeartRateDays, type BackupRecords } from '@/domain/backup/merge';
+import { mergeDailyMetrics, type BackupRecords } from '@/domain/backup/merge';
+import { mergeHeartRateDays } from '@/domain/heart-rate';
 import { hashDailyValues } from './daily-metrics.repository';
 import type { Orm } from './database.types';
 import { dailyMetrics, heartRateDays, sleepSessions, workouts } from './schema/history';

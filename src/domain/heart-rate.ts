@@ -23,3 +23,11 @@ export function sliceHeartRate(
   }
   return readings;
 }
+
+/** Keeps the readings of `preferred`, and fills its minutes without one from `fallback`. */
+export function mergeHeartRateDays(preferred: HeartRateDay, fallback: HeartRateDay): HeartRateDay {
+  return {
+    ...preferred,
+    bpm: preferred.bpm.map((bpm, index) => bpm || (fallback.bpm[index] ?? 0)),
+  };
+}

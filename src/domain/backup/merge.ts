@@ -29,8 +29,3 @@ export function mergeDailyMetrics(stored: StoredDay, restored: StoredDay): Store
   const laterValues = Object.entries(later).filter(([, value]) => value !== null);
   return { ...earlier, ...Object.fromEntries(laterValues) };
 }
-
-/** Heart rate has no edit time: stored readings stay, and `restored` fills the minutes without one. */
-export function mergeHeartRateDays(stored: HeartRateDay, restored: HeartRateDay): HeartRateDay {
-  return { ...stored, bpm: stored.bpm.map((bpm, index) => bpm || (restored.bpm[index] ?? 0)) };
-}
