@@ -123,10 +123,10 @@ export function createAccount(dependencies: AccountDependencies): Account {
 
     async deleteAllData() {
       const result = await sync.runExclusive(() => removeConnection(deleteAllRows));
-      await device.files.deleteTemporaryFiles();
-      await database.vacuum();
+      isFirstSync.set(false);
       settings.clear();
       await setSampleMode(false);
+      await Promise.all([device.files.deleteTemporaryFiles(), database.vacuum()]);
       return result;
     },
   };

@@ -74,13 +74,14 @@ export async function extendBackfill(dependencies: SyncDependencies): Promise<bo
 
     const firstDataDate = (await findFirstDataDate(orm, backfill.fromDate)) ?? backfill.toDate;
     const targetDate = addDays(firstDataDate, -YEAR_DAY_COUNT);
-    if (targetDate < backfill.fromDate) {
+    const hasWholeHistory = targetDate >= backfill.fromDate;
+    if (!hasWholeHistory) {
       await queueBackfill(orm, dependencies, targetDate);
       const extended = (await readUnfinishedJobs(orm)).backfill;
       if (extended && extended.fromDate < backfill.fromDate) return true;
     }
     await finishBackfill(orm, backfill);
-    await updateCoverage(orm, { hasWholeHistory: true });
+    await updateCoverage(orm, { hasWholeHistory });
     return false;
   });
 }

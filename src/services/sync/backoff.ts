@@ -1,4 +1,4 @@
-import { DAY_MS, MINUTE_MS } from '@/domain/dates';
+import { DAY_MS, MINUTE_MS, type Instant } from '@/domain/dates';
 
 const MAX_BACKOFF_MS = 30 * MINUTE_MS;
 
@@ -11,4 +11,9 @@ export function getBackoffDelayMs(failureCount: number, retryAfterMs: number): n
     Math.min(2 ** (failureCount - 1) * MINUTE_MS, MAX_BACKOFF_MS),
     Math.min(retryAfterMs, MAX_RETRY_AFTER_MS),
   );
+}
+
+/** A wait longer than any backoff means that the device clock was set back, so it is ignored. */
+export function isBackoffActive(retryAt: Instant, now: Instant): boolean {
+  return retryAt > now && retryAt - now <= MAX_RETRY_AFTER_MS;
 }

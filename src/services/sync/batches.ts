@@ -1,9 +1,10 @@
-import { readConnection, updateConnection } from '@/db/connection.repository';
+import { readConnection, saveBackoff, updateConnection } from '@/db/connection.repository';
 import { listPendingReads } from '@/db/reads.repository';
 import { listPermittedTypes } from '@/domain/connection';
 import { DATA_TYPES, type DataType, type ReadRequest } from '@/domain/data-types';
 import { findFailureKind } from './failures';
 import { restrictReads } from './read-jobs';
+import { settleAll } from './settle-all';
 import { storeRead } from './store-read';
 import type { SyncRun } from './sync.types';
 
@@ -40,12 +41,16 @@ function denyTypes({ database }: SyncRun, types: DataType[]): Promise<void> {
 }
 
 export async function readBatch(run: SyncRun, batch: readonly ReadRequest[]): Promise<void> {
-  await Promise.all(
-    batch.map(async (request) => {
-      const result = run.source.fetchRange(request, run.signal);
-      if (await storeRead(run, { ...request, result })) run.storedReadCount++;
-    }),
+  await settleAll(
+    batch.map((request) =>
+      storeRead(run, { ...request, result: run.source.fetchRange(request, run.signal) }),
+    ),
   );
+  // Occasional 429s in a long backfill are not consecutive, so each waits one minute.
+  if (run.failures.length === 0) {
+    return run.database.write((transaction) => saveBackoff(transaction, null));
+  }
+
   const forbiddenTypes = batch
     .map((request) => request.type)
     .filter((type) => findFailureKind(run, type) === 'forbidden');

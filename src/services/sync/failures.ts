@@ -14,8 +14,8 @@ export function selectProblem(failures: readonly ReadFailure[]): SyncProblem | n
   return PROBLEMS_BY_PRIORITY.find((kind) => includesKind(failures, kind)) ?? null;
 }
 
-export function canContinue(run: SyncRun): boolean {
-  return !run.signal.aborted && !FATAL_PROBLEMS.some((kind) => includesKind(run.failures, kind));
+export function hasFatalFailure(run: SyncRun): boolean {
+  return FATAL_PROBLEMS.some((kind) => includesKind(run.failures, kind));
 }
 
 export function findFailureKind(run: SyncRun, subject: ReadSubject): HealthErrorKind | undefined {

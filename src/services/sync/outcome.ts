@@ -7,7 +7,7 @@ import {
 import { isDiskFullError } from '@/db/database-errors';
 import { markJobsFailed } from '@/db/jobs.repository';
 import type { Backoff, ConnectionStatus } from '@/domain/sync.types';
-import { getBackoffDelayMs } from './backoff';
+import { getBackoffDelayMs, isBackoffActive } from './backoff';
 import { selectProblem } from './failures';
 import type { SyncDependencies, SyncOutcome, SyncProblem, SyncRun } from './sync.types';
 
@@ -35,7 +35,7 @@ export async function findBlockedOutcome({
     return { problem: connection.status, retryAt: null };
   }
   if (!(await network.isOnline())) return { problem: 'offline', retryAt: null };
-  if (backoff && backoff.retryAt > clock.now()) {
+  if (backoff && isBackoffActive(backoff.retryAt, clock.now())) {
     return { problem: backoff.reason, retryAt: backoff.retryAt };
   }
   return null;
@@ -46,7 +46,7 @@ function getNextBackoff(
   reason: Backoff['reason'],
   previous: Backoff | null,
 ): Backoff {
-  const failureCount = previous && run.storedReadCount === 0 ? previous.failureCount + 1 : 1;
+  const failureCount = (previous?.failureCount ?? 0) + 1;
   const retryAfterMs = Math.max(...run.failures.map(({ error }) => error.retryAfterMs));
   return {
     reason,

@@ -10,8 +10,8 @@ import { listCatchUpReads } from './catch-up';
 import { queueReads, restrictReads } from './read-jobs';
 import type { SyncDependencies } from './sync.types';
 
-/** A record that is still invalid after this many reads is invalid at the service. */
-const MAX_PARTIAL_READ_ATTEMPTS = 3;
+/** A partial read is repeated in each sync, then once a day. After that, the service's record is invalid. */
+const MAX_PARTIAL_READ_ATTEMPTS = { eachSync: 3, daily: 10 };
 
 interface TodayReport {
   today: LocalDate;
@@ -30,7 +30,7 @@ function listRereads(report: TodayReport, coverage: HistoryCoverage, timeZone: s
     today: report.today,
     historyStartDate,
     lastReadDate,
-    lastUploadDate: lastSeenUploadAt ? getDateInZone(lastSeenUploadAt, timeZone) : lastReadDate,
+    lastUploadDate: lastSeenUploadAt ? getDateInZone(lastSeenUploadAt, timeZone) : null,
     hasNewUpload: report.uploadAt !== null && report.uploadAt !== lastSeenUploadAt,
   });
 }
@@ -46,7 +46,8 @@ export async function planAfterToday(
   await restrictReads(orm, permittedTypes);
 
   const coverage = await readCoverage(orm);
-  const partialReads = await listPartialReads(orm, MAX_PARTIAL_READ_ATTEMPTS);
+  const frequency = coverage.lastReadDate === today ? 'eachSync' : 'daily';
+  const partialReads = await listPartialReads(orm, MAX_PARTIAL_READ_ATTEMPTS[frequency]);
   const reads = [
     ...report.failedReads,
     ...partialReads.filter((read) => read.range.to < today),

@@ -67,12 +67,12 @@ async function rebuildNextRange(orm: Orm, now: Instant): Promise<boolean> {
 /** Brings stored history to `METHOD_VERSION`: locally, newest first and resumably. */
 export async function rebuildHistory(
   dependencies: LocalDependencies,
-  isPaused: () => boolean,
+  signal: AbortSignal,
 ): Promise<void> {
   const { database, clock } = dependencies;
   const rebuildNext = () =>
     database.write((transaction) => rebuildNextRange(transaction, clock.now()));
-  while (!isPaused() && (await rebuildNext())) {
-    await rescoreStaleDays(dependencies);
+  while (!signal.aborted && (await rebuildNext())) {
+    await rescoreStaleDays(dependencies, signal);
   }
 }

@@ -72,10 +72,13 @@ export function rescoreNewestStaleDays({ database, clock }: LocalDependencies): 
   });
 }
 
-/** Rescores every stale date, newest first. */
-export async function rescoreStaleDays(dependencies: LocalDependencies): Promise<void> {
+/** Rescores the stale dates, newest first, until none is left or `signal` aborts. */
+export async function rescoreStaleDays(
+  dependencies: LocalDependencies,
+  signal: AbortSignal,
+): Promise<void> {
   let hasRescored = true;
-  while (hasRescored) hasRescored = await rescoreNewestStaleDays(dependencies);
+  while (hasRescored && !signal.aborted) hasRescored = await rescoreNewestStaleDays(dependencies);
 }
 
 /** Queues the dates that time or a band upload can change without any new sleep record. */
@@ -87,7 +90,11 @@ export async function markProvisionalDaysStale({ database }: LocalDependencies):
 }
 
 /** Completes the nights that time alone has ended, and finishes any rescoring that is owed. */
-export async function refreshScores(dependencies: LocalDependencies): Promise<void> {
+export async function refreshScores(
+  dependencies: LocalDependencies,
+  signal: AbortSignal,
+): Promise<void> {
+  if (signal.aborted) return;
   await markProvisionalDaysStale(dependencies);
-  await rescoreStaleDays(dependencies);
+  await rescoreStaleDays(dependencies, signal);
 }

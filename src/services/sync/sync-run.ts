@@ -1,69 +1,57 @@
-import { readConnection } from '@/db/connection.repository';
-import { readUnfinishedJobs } from '@/db/jobs.repository';
 import { extendBackfill } from './backfill';
-import { isTodayReadDue } from './background-check';
 import { readBatch, selectNextBatch } from './batches';
-import { canContinue, selectProblem } from './failures';
-import { findBlockedOutcome, NO_PROBLEM, recordOutcome } from './outcome';
+import { hasFatalFailure, selectProblem } from './failures';
+import { findBlockedOutcome, recordOutcome } from './outcome';
 import { refreshScores, rescoreStaleDays } from './rescore';
-import type { ReadProgress, ReadSubject, SyncOutcome, SyncProblem, SyncRun } from './sync.types';
-import { queueTodayJob, readToday } from './today';
+import { settleAll } from './settle-all';
+import type { SyncOutcome, SyncRun } from './sync.types';
 
-/** How a run learns of the requests that arrive while it is active, and reports on today. */
-export interface RunObserver {
-  isTodayRequested(): boolean;
-  /** Returns whether a background check was requested, and clears the request. */
-  takeBackgroundCheck(): boolean;
-  onTodayStart(): void;
-  onTodayProgress(subject: ReadSubject, progress: ReadProgress): void;
-  onTodayEnd(problem: SyncProblem | null): void;
-  /** Resolves after `delayMs`, or earlier on a new request or an abort. */
-  waitForQuota(delayMs: number): Promise<void>;
+/** Resolves after `delayMs`, or as soon as `run` is preempted. */
+function waitForQuota({ clock, preemption }: SyncRun, delayMs: number): Promise<void> {
+  return new Promise((resolve) => {
+    const cancelTimer = clock.schedule(endWait, delayMs);
+    function endWait(): void {
+      cancelTimer();
+      preemption.removeEventListener('abort', endWait);
+      resolve();
+    }
+    preemption.addEventListener('abort', endWait);
+    if (preemption.aborted) endWait();
+  });
 }
 
-async function runTodayJob(run: SyncRun, observer: RunObserver): Promise<void> {
-  // A read of today is a new attempt for the types that failed earlier in this run.
-  run.failures = [];
-  observer.onTodayStart();
-  await Promise.all([queueTodayJob(run), readToday(run, observer.onTodayProgress)]);
-  observer.onTodayEnd(selectProblem(run.failures));
-}
-
-/** Does the most urgent piece of work. False when none is left. */
-async function runNextStep(run: SyncRun, observer: RunObserver): Promise<boolean> {
-  const isCheckRequested = observer.takeBackgroundCheck();
-  if (observer.isTodayRequested() || (isCheckRequested && (await isTodayReadDue(run)))) {
-    await runTodayJob(run, observer);
-    return true;
+/** Works through the pending reads until none is left, a failure is fatal or `run` is preempted. */
+async function continueJobs(run: SyncRun): Promise<void> {
+  const { preemption } = run;
+  while (!preemption.aborted && !hasFatalFailure(run)) {
+    const batch = await selectNextBatch(run);
+    if (batch.length > 0) {
+      const delayMs = run.source.getBulkDelayMs();
+      // The previous batch is scored while this one waits on the network.
+      await settleAll([
+        rescoreStaleDays(run, preemption),
+        delayMs > 0 ? waitForQuota(run, delayMs) : readBatch(run, batch),
+      ]);
+    } else {
+      // `extendBackfill` counts a night as data only once it is scored.
+      await rescoreStaleDays(run, preemption);
+      if (preemption.aborted || !(await extendBackfill(run))) return;
+    }
   }
-
-  const batch = await selectNextBatch(run);
-  if (batch.length === 0) return extendBackfill(run);
-
-  const delayMs = run.source.getBulkDelayMs();
-  // The previous step's days are scored while this one waits on the network.
-  await Promise.all([
-    rescoreStaleDays(run),
-    delayMs > 0 ? observer.waitForQuota(delayMs) : readBatch(run, batch),
-  ]);
-  return true;
 }
 
-export async function executeRun(run: SyncRun, observer: RunObserver): Promise<SyncOutcome> {
-  const { reader } = run.database;
-  const blockedOutcome = await findBlockedOutcome(run);
-  if (blockedOutcome) {
-    if (observer.isTodayRequested() && (await readConnection(reader))) await queueTodayJob(run);
-    await refreshScores(run);
-    return blockedOutcome;
+/** Runs `firstStep`, then the jobs. Resolves to null when it leaves the outcome to the next run. */
+export async function executeRun(
+  run: SyncRun,
+  firstStep: (run: SyncRun) => Promise<void>,
+): Promise<SyncOutcome | null> {
+  let outcome = await findBlockedOutcome(run);
+  if (!outcome) {
+    await firstStep(run);
+    await continueJobs(run);
+    if (run.signal.aborted || (run.preemption.aborted && !selectProblem(run.failures))) return null;
+    outcome = await recordOutcome(run);
   }
-
-  if ((await readUnfinishedJobs(reader)).today) await runTodayJob(run, observer);
-  let hasWork = true;
-  while (hasWork && canContinue(run)) hasWork = await runNextStep(run, observer);
-  if (run.signal.aborted) return NO_PROBLEM;
-
-  const outcome = await recordOutcome(run);
-  await refreshScores(run);
+  await refreshScores(run, run.preemption);
   return outcome;
 }

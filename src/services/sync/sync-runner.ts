@@ -1,13 +1,23 @@
+import type { Orm } from '@/db/database.types';
 import { createTaskQueue } from '@/db/task-queue';
 import { createObservable, type Observable } from '@/services/observable';
 import { cancelOlderHistory, queueOlderHistory, type OlderHistoryExtent } from './backfill';
+import { isTodayReadDue } from './background-check';
+import { selectProblem } from './failures';
 import { getExceptionOutcome, NO_PROBLEM } from './outcome';
 import { rebuildHistory } from './rebuild';
 import { refreshScores } from './rescore';
-import { executeRun, type RunObserver } from './sync-run';
-import type { SyncActivity, SyncDependencies, SyncProblem } from './sync.types';
+import { executeRun } from './sync-run';
+import type {
+  SyncActivity,
+  SyncDependencies,
+  SyncOutcome,
+  SyncProblem,
+  SyncRun,
+} from './sync.types';
+import { hasUnfinishedTodayJob, queueTodayJob, runTodayJob } from './today';
 
-/** Serialises all sync work on one database. Sync failures appear in `activity`, never as rejections. */
+/** Serializes all sync work on one database. Sync failures appear in `activity`, never as rejections. */
 export interface SyncRunner {
   readonly activity: Observable<SyncActivity>;
   /** Reads today ahead of other work, or joins the read under way. The other jobs continue after it. */
@@ -20,138 +30,117 @@ export interface SyncRunner {
   runLocalWork(): Promise<void>;
   loadOlderHistory(extent: OlderHistoryExtent): Promise<void>;
   stopOlderHistory(): Promise<void>;
-  /** Aborts the active run and starts none until `work` has settled. */
+  /** Cancels every earlier request, and starts no run until `work` has settled. Jobs stay saved. */
   runExclusive<Result>(work: () => Promise<Result>): Promise<Result>;
   waitUntilIdle(): Promise<void>;
 }
+
+const INITIAL_ACTIVITY: SyncActivity = {
+  isReadingToday: false,
+  todayProgress: {},
+  outcome: NO_PROBLEM,
+};
 
 /** While `isPaused` returns true, requests end at once without any read or write. */
 export function createSyncRunner(
   dependencies: SyncDependencies,
   isPaused: () => boolean = () => false,
 ): SyncRunner {
-  const { database, clock } = dependencies;
-  const activity = createObservable<SyncActivity>({
-    isReadingToday: false,
-    todayProgress: {},
-    outcome: NO_PROBLEM,
-  });
-  const updateActivity = (changes: Partial<SyncActivity>) =>
+  const activity = createObservable(INITIAL_ACTIVITY);
+  const runQueue = createTaskQueue();
+  // Separate from `runQueue`, so that local work never waits on the network.
+  const localQueue = createTaskQueue();
+  let cancellation = new AbortController();
+  let preemption = new AbortController();
+  let todayRead: Promise<SyncProblem | null> | null = null;
+
+  function updateActivity(changes: Partial<SyncActivity>): void {
     activity.set({ ...activity.get(), ...changes });
-
-  const todayCallbacks: ((problem: SyncProblem | null) => void)[] = [];
-  const taskQueue = createTaskQueue();
-  let queuedRun: Promise<void> | null = null;
-  let activeController: AbortController | null = null;
-  let localWork: Promise<void> | null = null;
-  let exclusiveCount = 0;
-  let isCheckRequested = false;
-  let isResumeRequested = false;
-  let endQuotaWait = () => {};
-
-  function endTodayRequests(problem: SyncProblem | null): void {
-    updateActivity({ isReadingToday: false });
-    todayCallbacks.splice(0).forEach((callback) => callback(problem));
   }
 
-  const observer: RunObserver = {
-    isTodayRequested: () => todayCallbacks.length > 0,
-    takeBackgroundCheck() {
-      const wasRequested = isCheckRequested;
-      isCheckRequested = false;
-      return wasRequested;
-    },
-    onTodayStart: () => updateActivity({ isReadingToday: true, todayProgress: {} }),
-    onTodayProgress: (subject, progress) =>
-      updateActivity({ todayProgress: { ...activity.get().todayProgress, [subject]: progress } }),
-    onTodayEnd(problem) {
-      isCheckRequested = false;
-      if (!problem) updateActivity({ outcome: NO_PROBLEM });
-      endTodayRequests(problem);
-    },
-    waitForQuota: (delayMs) =>
-      new Promise((resolve) => {
-        const cancelTimer = clock.schedule(resolve, delayMs);
-        endQuotaWait = () => {
-          cancelTimer();
-          resolve();
-        };
-        if (exclusiveCount > 0 || todayCallbacks.length > 0) endQuotaWait();
-      }),
-  };
-
-  async function startRun(): Promise<void> {
-    queuedRun = null;
-    // The previous run serves the requests that arrive in time, which leaves this one nothing.
-    if (!isResumeRequested && !isCheckRequested && todayCallbacks.length === 0) return;
-    isResumeRequested = false;
-    if (isPaused() || exclusiveCount > 0) return endTodayRequests(null);
-
-    activeController = new AbortController();
-    const run = {
+  /** Preempts the earlier runs. Nothing is lost, because every run continues the saved jobs. */
+  function enqueueRun(execute: (run: SyncRun) => Promise<SyncOutcome | null>) {
+    preemption.abort();
+    preemption = new AbortController();
+    const run: SyncRun = {
       ...dependencies,
-      signal: activeController.signal,
+      signal: cancellation.signal,
+      preemption: preemption.signal,
       failures: [],
-      storedReadCount: 0,
+      updateActivity,
     };
-    const outcome = await executeRun(run, observer).catch(getExceptionOutcome);
-    // After an exception, other reads of the run can still be in flight.
-    activeController.abort();
-    updateActivity({ outcome });
-    if (outcome.problem || queuedRun === null) endTodayRequests(outcome.problem);
+    return runQueue.enqueue(async () => {
+      if (isPaused() || run.signal.aborted) return null;
+      const outcome = await execute(run).catch(getExceptionOutcome);
+      if (outcome) updateActivity({ isReadingToday: false, outcome });
+      return outcome;
+    });
   }
 
-  function requestRun(): Promise<void> {
-    endQuotaWait();
-    queuedRun ??= taskQueue.enqueue(startRun);
-    return queuedRun;
+  /** Resolves when today has been read, or when the run ends without reading it. */
+  function enqueueTodayRun(): Promise<SyncProblem | null> {
+    return new Promise((resolve) => {
+      void enqueueRun(async (run) => {
+        await queueTodayJob(run);
+        return executeRun(run, async () => {
+          await runTodayJob(run);
+          resolve(selectProblem(run.failures));
+        });
+      }).then((outcome) => resolve(outcome?.problem ?? null));
+    });
   }
 
-  function resumeJobs(): Promise<void> {
-    isResumeRequested = true;
-    return requestRun();
+  function syncToday(): Promise<SyncProblem | null> {
+    todayRead ??= enqueueTodayRun().finally(() => (todayRead = null));
+    return todayRead;
   }
 
-  async function doLocalWork(): Promise<void> {
-    await refreshScores(dependencies);
-    await rebuildHistory(dependencies, isPaused);
+  /** Continues the jobs, after a read of today if `isTodayDue`. Joins a read that is under way. */
+  function runJobs(isTodayDue: (run: SyncRun) => Promise<boolean>): Promise<void> {
+    async function requestTodayIfDue(run: SyncRun): Promise<void> {
+      if ((await isTodayDue(run)) && !run.signal.aborted) void syncToday();
+    }
+    if (!todayRead) void enqueueRun((run) => executeRun(run, requestTodayIfDue));
+    return runQueue.waitUntilIdle();
+  }
+
+  const resumeJobs = () => runJobs(hasUnfinishedTodayJob);
+
+  async function changeJobs(change: (transaction: Orm) => Promise<void>): Promise<void> {
+    await dependencies.database.write(change);
+    void resumeJobs();
   }
 
   return {
     activity,
-    syncToday: () =>
-      new Promise((resolve) => {
-        todayCallbacks.push(resolve);
-        void requestRun();
-      }),
-    runBackgroundCheck() {
-      isCheckRequested = true;
-      return requestRun();
-    },
+    syncToday,
+    runBackgroundCheck: () => runJobs(isTodayReadDue),
     resumeJobs,
-    async runLocalWork() {
-      if (isPaused()) return;
-      localWork ??= doLocalWork()
-        .catch((error: unknown) => updateActivity({ outcome: getExceptionOutcome(error) }))
-        .finally(() => (localWork = null));
-      await localWork;
+    runLocalWork() {
+      const { signal } = cancellation;
+      return localQueue.enqueue(async () => {
+        if (isPaused()) return;
+        try {
+          await refreshScores(dependencies, signal);
+          await rebuildHistory(dependencies, signal);
+        } catch (error) {
+          updateActivity({ outcome: getExceptionOutcome(error) });
+        }
+      });
     },
-    async loadOlderHistory(extent) {
-      await database.write((transaction) => queueOlderHistory(transaction, dependencies, extent));
-      void resumeJobs();
-    },
+    loadOlderHistory: (extent) =>
+      changeJobs((transaction) => queueOlderHistory(transaction, dependencies, extent)),
     stopOlderHistory: () =>
-      database.write((transaction) => cancelOlderHistory(transaction, dependencies)),
+      changeJobs((transaction) => cancelOlderHistory(transaction, dependencies)),
     runExclusive(work) {
-      exclusiveCount++;
-      activeController?.abort();
-      endQuotaWait();
-      return taskQueue.enqueue(() => {
-        exclusiveCount--;
-        updateActivity({ outcome: NO_PROBLEM, todayProgress: {} });
+      preemption.abort();
+      cancellation.abort();
+      cancellation = new AbortController();
+      return runQueue.enqueue(() => {
+        activity.set(INITIAL_ACTIVITY);
         return work();
       });
     },
-    waitUntilIdle: taskQueue.waitUntilIdle,
+    waitUntilIdle: runQueue.waitUntilIdle,
   };
 }

@@ -55,8 +55,10 @@ export interface ReadFailure {
 
 /** One pass over the work that is due. */
 export interface SyncRun extends SyncDependencies {
+  /** Aborted when the run is canceled: its requests end and it stores nothing more. */
   signal: AbortSignal;
+  /** Aborted when other work is queued behind the run: it stores its current batch and ends. */
+  preemption: AbortSignal;
   failures: ReadFailure[];
-  /** The number of pending reads that this run has stored. */
-  storedReadCount: number;
+  updateActivity(changes: Partial<SyncActivity>): void;
 }

@@ -1,7 +1,7 @@
 import { readConnection, saveDevice, updateConnection } from '@/db/connection.repository';
-import { saveJob } from '@/db/jobs.repository';
+import { readUnfinishedJobs, saveJob } from '@/db/jobs.repository';
 import { listTypesInScopes } from '@/domain/data-types';
-import { getTrailingRange } from '@/domain/dates';
+import { getTrailingRange, type LocalDate } from '@/domain/dates';
 import { advanceJob, createJob } from '@/domain/jobs';
 import type { Device } from '@/domain/records';
 import type { SyncJob } from '@/domain/sync.types';
@@ -9,11 +9,19 @@ import { getToday } from '@/services/current-date';
 import type { Clock } from '@/services/device/device.types';
 import { RECENT_DAY_COUNT } from '@/services/health/day-reads';
 import { HealthError } from '@/services/health/health-error';
-import { captureFailure, findFailureKind } from './failures';
+import { captureFailure, findFailureKind, selectProblem } from './failures';
+import { NO_PROBLEM } from './outcome';
 import { planAfterToday } from './planning';
 import { markProvisionalDaysStale, rescoreNewestStaleDays } from './rescore';
+import { settleAll } from './settle-all';
 import { storeRead } from './store-read';
-import type { LocalDependencies, ReadProgress, ReadSubject, SyncRun } from './sync.types';
+import type {
+  LocalDependencies,
+  ReadProgress,
+  ReadSubject,
+  SyncActivity,
+  SyncRun,
+} from './sync.types';
 
 type ProgressListener = (subject: ReadSubject, progress: ReadProgress) => void;
 
@@ -21,9 +29,15 @@ function createTodayJob(clock: Clock): SyncJob {
   return createJob('today', getTrailingRange(getToday(clock), RECENT_DAY_COUNT));
 }
 
-/** Records that a read of today is owed, so that the next run makes it. */
+/** Records that a read of today is owed, so that a later run makes it if this one cannot. */
 export function queueTodayJob({ database, clock }: LocalDependencies): Promise<void> {
-  return database.write((transaction) => saveJob(transaction, createTodayJob(clock)));
+  return database.write(async (transaction) => {
+    if (await readConnection(transaction)) await saveJob(transaction, createTodayJob(clock));
+  });
+}
+
+export async function hasUnfinishedTodayJob({ database }: LocalDependencies): Promise<boolean> {
+  return (await readUnfinishedJobs(database.reader)).today !== undefined;
 }
 
 /** Resolves to null without a band or the permission to read it, and to undefined on a failure. */
@@ -38,17 +52,20 @@ async function requestDevice(
 }
 
 /** Reads, stores and scores today, and queues the reads that follow from it. */
-export async function readToday(run: SyncRun, onProgress: ProgressListener): Promise<void> {
+async function readToday(
+  run: SyncRun,
+  today: LocalDate,
+  onProgress: ProgressListener,
+): Promise<void> {
   const { database, clock, source, signal } = run;
   const connection = await readConnection(database.reader);
   if (!connection) return;
 
   const startedAt = clock.now();
-  const today = getToday(clock);
   // Denied types are included, so that a refusal that has ended heals without a reconnect.
   const types = listTypesInScopes(connection.scopes);
   const reads = source.fetchDay(today, types, signal);
-  const [device] = await Promise.all([
+  const [device] = await settleAll([
     connection.scopes.includes('devices') ? requestDevice(run, onProgress) : null,
     ...reads.map(async (read) => {
       onProgress(read.type, 'pending');
@@ -83,4 +100,20 @@ export async function readToday(run: SyncRun, onProgress: ProgressListener): Pro
   });
   await markProvisionalDaysStale(run);
   await rescoreNewestStaleDays(run);
+}
+
+/** Reads today, and reports the progress of each data type. */
+export async function runTodayJob(run: SyncRun): Promise<void> {
+  const today = getToday(run.clock);
+  let todayProgress: SyncActivity['todayProgress'] = {};
+  run.updateActivity({ isReadingToday: true, todayProgress });
+  await readToday(run, today, (subject, progress) => {
+    todayProgress = { ...todayProgress, [subject]: progress };
+    run.updateActivity({ todayProgress });
+  });
+
+  if (selectProblem(run.failures)) return run.updateActivity({ isReadingToday: false });
+  // A request that joined this read after midnight expects the new date.
+  if (getToday(run.clock) !== today) return runTodayJob(run);
+  run.updateActivity({ isReadingToday: false, outcome: NO_PROBLEM });
 }
