@@ -9,6 +9,8 @@ interface ConnectControl {
   /** Connects, reconnects, or asks again for permissions that were withheld. */
   connect: () => void;
   isConnecting: boolean;
+  /** If `revocation` resolves to false, shows how to finish at the service, on any screen. */
+  reportRevocation: (revocation: Promise<boolean>) => void;
 }
 
 const [ConnectContext, useConnect] = createRequiredContext<ConnectControl>('ConnectProvider');
@@ -18,13 +20,18 @@ export { useConnect };
 export function ConnectProvider({ children }: PropsWithChildren) {
   const { account, healthProvider } = useRuntime();
   const [replacePrompt, setReplacePrompt] = useState<{ resolve: (isConfirmed: boolean) => void }>();
+  const [hasRevocationFailed, setHasRevocationFailed] = useState(false);
 
   const { mutate, isPending, error, reset } = useMutation({
     mutationFn: () =>
       account.connect(() => new Promise((resolve) => setReplacePrompt({ resolve }))),
   });
-  const control = useMemo(
-    () => ({ connect: () => mutate(), isConnecting: isPending }),
+  const control = useMemo<ConnectControl>(
+    () => ({
+      connect: () => mutate(),
+      isConnecting: isPending,
+      reportRevocation: async (revocation) => setHasRevocationFailed(!(await revocation)),
+    }),
     [mutate, isPending],
   );
 
@@ -51,6 +58,14 @@ export function ConnectProvider({ children }: PropsWithChildren) {
         actions={[]}
         cancelLabel="OK"
         onCancel={reset}
+      />
+      <ConfirmDialog
+        isOpen={hasRevocationFailed}
+        title="One step is left"
+        message={`This phone is disconnected, but ${healthProvider.displayName} didn’t confirm that access has ended. ${healthProvider.manualRevokeHint}`}
+        actions={[]}
+        cancelLabel="OK"
+        onCancel={() => setHasRevocationFailed(false)}
       />
     </ConnectContext>
   );
