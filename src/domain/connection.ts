@@ -1,4 +1,4 @@
-import { listTypesInScopes, type DataType } from './data-types';
+import { listTypesInScopes, SCOPE_BY_TYPE, SCOPES, type DataType, type Scope } from './data-types';
 import type { Connection } from './sync.types';
 
 export function needsReconnect(connection: Connection): boolean {
@@ -9,6 +9,12 @@ export function listPermittedTypes(connection: Connection): DataType[] {
   return listTypesInScopes(connection.scopes).filter(
     (type) => !connection.deniedTypes.includes(type),
   );
+}
+
+/** The scopes that were not granted, or of which the service refuses a data type. */
+export function listWithheldScopes({ scopes, deniedTypes }: Connection): Scope[] {
+  const deniedScopes = deniedTypes.map((type) => SCOPE_BY_TYPE[type]);
+  return SCOPES.filter((scope) => !scopes.includes(scope) || deniedScopes.includes(scope));
 }
 
 export function createConnection(

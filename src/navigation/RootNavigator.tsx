@@ -1,5 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useSettings } from '@/contexts/runtime-context';
 import { useAutoSync } from '@/hooks/useAutoSync';
 import { ActivityScreen } from '@/screens/app/activity/Activity.screen';
 import { WorkoutScreen } from '@/screens/app/activity/Workout.screen';
@@ -27,15 +28,20 @@ const Stack = createNativeStackNavigator<RootRoutes>();
 export function RootNavigator() {
   const theme = useNavigationTheme();
   const phase = useAppPhase();
+  const hasAcceptedDisclaimer = useSettings().disclaimerAcceptedAt !== null;
   useAutoSync();
+
+  // A phase opens on its first screen, and an accepted disclaimer skips Welcome.
+  const welcomeScreen = <Stack.Screen name="Welcome" component={WelcomeScreen} />;
 
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {phase === 'onboarding' && (
           <>
-            <Stack.Screen name="Welcome" component={WelcomeScreen} />
+            {!hasAcceptedDisclaimer && welcomeScreen}
             <Stack.Screen name="Setup" component={SetupScreen} />
+            {hasAcceptedDisclaimer && welcomeScreen}
           </>
         )}
         {phase === 'firstSync' && <Stack.Screen name="FirstSync" component={FirstSyncScreen} />}

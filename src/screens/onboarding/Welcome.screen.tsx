@@ -1,6 +1,25 @@
-import { AppPage } from '@/layouts/AppPage.layout';
-import { TabHeader } from '@/layouts/TabHeader';
+import { useNavigation } from '@react-navigation/native';
+import { AppButton } from '@/components/AppButton';
+import { AppText } from '@/components/AppText';
+import { Page } from '@/layouts/Page.layout';
+import { WelcomePager } from './components/WelcomePager';
 
 export function WelcomeScreen() {
-  return <AppPage header={<TabHeader title="Welcome" />} />;
+  const navigation = useNavigation();
+  return (
+    <Page
+      isScrollable={false}
+      footer={<AppButton label="Get started" onPress={() => navigation.navigate('Setup')} />}
+    >
+      <AppText
+        role="heading"
+        variant="pageTitle"
+        hasScaleLimit
+        className="py-3 text-center xs:py-6"
+      >
+        Dawnline
+      </AppText>
+      <WelcomePager />
+    </Page>
+  );
 }
