@@ -37,6 +37,11 @@ export function formatDuration(totalMinutes: number): string {
   return hours === 0 ? `${minutes}m` : `${hours}h ${padTwoDigits(minutes)}m`;
 }
 
+/** "8h", for an axis whose ticks are whole hours. */
+export function formatHours(totalMinutes: number): string {
+  return `${totalMinutes / 60}h`;
+}
+
 /** "7 hours 2 minutes", for screen readers. */
 export function formatSpokenDuration(totalMinutes: number): string {
   const { hours, minutes } = splitMinutes(totalMinutes);

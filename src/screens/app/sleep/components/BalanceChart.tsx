@@ -9,7 +9,7 @@ import {
 import { BALANCE_FORMULA, type SleepBalance } from '@/domain/sleep/sleep-balance';
 import { getDateTicks } from '@/lib/date-ticks';
 import { formatLongDate, formatShortDate } from '@/lib/format-date';
-import { formatDuration, formatSpokenDuration } from '@/lib/format-time';
+import { formatDuration, formatHours, formatSpokenDuration } from '@/lib/format-time';
 
 interface BalanceChartProps {
   balance: SleepBalance;
@@ -35,7 +35,7 @@ export function BalanceChart({ balance, endDate }: BalanceChartProps) {
       height={110}
       highlightedIndex={totalsByDate.has(endDate) ? values.length - 1 : undefined}
       axisSteps="hours"
-      formatAxisValue={(minutes) => `${minutes / 60}h`}
+      formatAxisValue={formatHours}
       xTicks={getDateTicks(range)}
       formatPoint={(index, minutes) =>
         `${formatShortDate(addDays(range.from, index))} · ${formatDuration(minutes)}`

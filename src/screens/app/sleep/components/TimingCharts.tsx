@@ -8,7 +8,12 @@ import { getClockSpan, type SleepTiming } from '@/domain/sleep/sleep-timing';
 import { getDateTicks } from '@/lib/date-ticks';
 import { formatShortDate } from '@/lib/format-date';
 import { formatCount } from '@/lib/format-number';
-import { formatDuration, formatMinuteOfDay, formatSpokenDuration } from '@/lib/format-time';
+import {
+  formatDuration,
+  formatHours,
+  formatMinuteOfDay,
+  formatSpokenDuration,
+} from '@/lib/format-time';
 
 const MAX_HIGHLIGHTED_DAY_COUNT = 7;
 
@@ -49,7 +54,7 @@ export function TimingCharts({ range, nights, timing }: TimingChartsProps) {
         color="sleep"
         height={90}
         axisSteps="hours"
-        formatAxisValue={(minutes) => `${minutes / 60}h`}
+        formatAxisValue={formatHours}
         xTicks={xTicks}
         formatPoint={(index, minutes) => `${formatIndex(index)} · ${formatDuration(minutes)}`}
         summary={`Time asleep over ${nightCountText}: on average ${formatSpokenDuration(timing.meanAsleepMin)}.`}

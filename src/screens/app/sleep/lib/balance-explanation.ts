@@ -36,8 +36,8 @@ function formatSum(terms: readonly number[]): string {
 function explainTotal(balance: SleepBalance): Calculation['total'] {
   const sum = formatSum(balance.nights.map((night) => night.shortfallMin));
   return {
-    formula: `${sum} = ${formatNumber(balance.shortfallMin)} min`,
-    note: 'Zero or less is on track',
+    formula: `${sum} = ${formatNumber(balance.shortfallMin)}`,
+    note: 'In minutes. Zero or less is on track',
     ...getBalanceFigure(balance),
   };
 }
