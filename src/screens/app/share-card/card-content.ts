@@ -34,8 +34,8 @@ export function arrangeReadings(
   return { lead, rows: splitIntoRows(readings.filter((reading) => reading !== lead)) };
 }
 
-export function formatCaption(label: string, { isPartial }: PresentReading): string {
-  return isPartial ? `${label} so\u00A0far` : label;
+export function hasPartialTotals({ lead, rows }: CardContent): boolean {
+  return [lead, ...rows.flat()].some((reading) => reading.isPartial);
 }
 
 export function formatSpokenCard({ date, isSample, lead, rows }: CardContent): string {

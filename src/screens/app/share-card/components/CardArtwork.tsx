@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { Sky } from '@/components/art/Sky';
 import { DAWN } from '@/components/art/sky-colors';
 import { formatFullDate } from '@/lib/format-date';
-import type { CardContent } from '../card-content';
+import { hasPartialTotals, type CardContent } from '../card-content';
 import { CARD_SIZE, CardScaleContext, useCardScale } from './card-scale';
 import { CardLead } from './CardLead';
 import { CardPanel } from './CardPanel';
@@ -10,10 +10,6 @@ import { CardText } from './CardText';
 
 /** Fixed, so that a card does not reveal when it was made. */
 const SKY_HOUR = 6;
-
-/** Indexed by the number of panel rows. */
-const LEAD_SIZES = [250, 232, 200, 156];
-const MIN_LEAD_SIZE = 128;
 
 function SampleStamp() {
   const scale = useCardScale();
@@ -51,10 +47,15 @@ export function CardArtwork({ content, width }: { content: CardContent; width: n
             <CardText size={15} className="font-medium">
               Dawnline
             </CardText>
+            {hasPartialTotals(content) && (
+              <CardText size={13} className="absolute left-0" style={{ top: 24 * scale }}>
+                Totals so far
+              </CardText>
+            )}
             {isSample && <SampleStamp />}
           </View>
           <View className="flex-1 items-center justify-center">
-            <CardLead reading={lead} size={LEAD_SIZES[rows.length] ?? MIN_LEAD_SIZE} />
+            <CardLead reading={lead} rowCount={rows.length} />
           </View>
           {rows.length > 0 ? <CardPanel rows={rows} /> : <View style={{ height: 32 * scale }} />}
         </View>

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { SkyPanel } from '@/components/art/Sky';
 import type { PresentReading } from '@/lib/metrics/metric-reading';
-import { formatCaption, isScore } from '../card-content';
+import { isScore } from '../card-content';
 import { useCardScale } from './card-scale';
 import { CardText } from './CardText';
 
@@ -14,7 +14,7 @@ function PanelCell({ reading, hasDivider }: { reading: PresentReading; hasDivide
   const scale = useCardScale();
   const { metric, value } = reading;
   const isUnitInline = metric.unit.length <= MAX_INLINE_UNIT_LENGTH;
-  const caption = formatCaption(isScore(reading) ? metric.fullLabel : metric.label, reading);
+  const caption = isScore(reading) ? metric.fullLabel : metric.label;
   return (
     <View
       className="flex-1 items-center"
@@ -38,7 +38,7 @@ export function CardPanel({ rows }: { rows: PresentReading[][] }) {
         borderRadius: 20 * scale,
         paddingHorizontal: 2 * scale,
         paddingVertical: 12 * scale,
-        gap: 10 * scale,
+        gap: 12 * scale,
       }}
     >
       {rows.map((row, rowIndex) => (
