@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 import { DATA_TYPES } from '@/domain/data-types';
 import { MINUTE_MS, MINUTES_PER_DAY, toLocalDate, type Instant } from '@/domain/dates';
+import { entryFieldsSchema } from '@/domain/journal/entry-schema';
 import { PLAN_METRICS, SEXES, SLEEP_LEVELS } from '@/domain/records';
 import { preferencesSchema } from '@/domain/settings';
 
@@ -126,11 +127,8 @@ const userRecordShape = { id: idSchema, createdAt: instantSchema, updatedAt: ins
 
 export const journalEntrySchema = z.object({
   ...userRecordShape,
+  ...entryFieldsSchema.shape,
   localDate: dateSchema,
-  mood: z.literal([1, 2, 3, 4, 5]),
-  energy: z.literal([1, 2, 3, 4, 5]),
-  tags: z.array(z.string()),
-  note: z.string(),
 });
 
 export const planSchema = z.object({

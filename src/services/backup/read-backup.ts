@@ -83,26 +83,34 @@ export async function readBackup(file: PickedFile, onProgress?: ProgressListener
   const { exportedAt, profile, preferences, coverage, ...lists } = envelope;
   const addProgress = createProgressCounter(Object.values(lists).flat().length, onProgress);
 
-  async function parseList<Value>(key: keyof BackupRecords, schema: z.ZodMiniType<Value>) {
-    const values: Value[] = [];
+  async function parseList<Value>(
+    key: keyof BackupRecords,
+    schema: z.ZodMiniType<Value>,
+    idField: keyof Value,
+  ) {
+    const valuesById = new Map<unknown, Value>();
     for (const [index, input] of lists[key].entries()) {
       if (index % RECORDS_PER_BATCH === 0) await new Promise((resolve) => setTimeout(resolve, 0));
-      values.push(parseValue(schema, input, [key, index]));
+      const value = parseValue(schema, input, [key, index]);
+      if (valuesById.has(value[idField])) {
+        throw new BackupError('invalid', `Duplicate record at ${key}.${index}`, [key, index]);
+      }
+      valuesById.set(value[idField], value);
       addProgress(1);
     }
-    return values;
+    return [...valuesById.values()];
   }
 
   const historyRecords = {
-    sleepSessions: await parseList('sleepSessions', sleepSessionSchema),
-    dailyMetrics: await parseList('dailyMetrics', dailyMetricsSchema),
-    workouts: await parseList('workouts', workoutSchema),
-    heartRateDays: await parseList('heartRateDays', heartRateDaySchema),
+    sleepSessions: await parseList('sleepSessions', sleepSessionSchema, 'id'),
+    dailyMetrics: await parseList('dailyMetrics', dailyMetricsSchema, 'localDate'),
+    workouts: await parseList('workouts', workoutSchema, 'id'),
+    heartRateDays: await parseList('heartRateDays', heartRateDaySchema, 'utcDate'),
   };
   const records = {
     ...historyRecords,
-    journalEntries: await parseList('journalEntries', journalEntrySchema),
-    plans: await parseList('plans', planSchema),
+    journalEntries: await parseList('journalEntries', journalEntrySchema, 'id'),
+    plans: await parseList('plans', planSchema, 'id'),
   };
 
   const { accountHash, ...demographics } = profile;
