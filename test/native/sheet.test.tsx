@@ -7,10 +7,6 @@ import { Sheet } from '@/components/overlays/Sheet';
 import { SheetBody } from '@/components/overlays/SheetBody';
 import { ThemeProvider } from '@/theme/ThemeProvider';
 
-// Loads the package's `react-native` entry, as Metro does. The worklets of its CommonJS build
-// capture every export of react-native, including native modules that Jest lacks.
-jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
-
 function NoteForm() {
   const [note, setNote] = useState('');
   return (

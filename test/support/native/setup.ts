@@ -33,3 +33,7 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
   DocumentDirectoryPath: '/Documents',
   mkdir: jest.fn(async () => undefined),
 }));
+
+// Loads the package's `react-native` entry, as Metro does. The worklets of its CommonJS build
+// capture every export of react-native, including native modules that Jest lacks.
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
