@@ -54,6 +54,11 @@ const getTextClasses = tv({
       variant: 'caption',
       class: 'web:text-[min(0.875rem,18px)] leading-[1.43]',
     },
+    {
+      hasScaleLimit: true,
+      variant: 'footnote',
+      class: 'web:text-[min(0.8125rem,17px)] leading-[1.38]',
+    },
   ],
   defaultVariants: { variant: 'body', tone: 'default' },
 });

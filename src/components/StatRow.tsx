@@ -45,7 +45,7 @@ export function StatRow({ stats, isOnSky = false }: StatRowProps) {
               <AppText
                 variant="title"
                 tone={isOnSky ? 'inverse' : 'default'}
-                className="text-center tracking-tight"
+                className="text-center text-lg tracking-tight xs:text-xl"
               >
                 {value}
               </AppText>

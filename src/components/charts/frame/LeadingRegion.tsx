@@ -21,7 +21,13 @@ export function LeadingRegion({ xFraction, label, size }: PositionedLabel & { si
         <Rect width={x} height={size.height} fill={palette.muted} fillOpacity={0.12} />
         <Line x1={x} x2={x} y2={size.height} stroke={palette.muted} strokeDasharray="3 4" />
       </PlotLayer>
-      <AppText variant="footnote" tone="muted" className="absolute top-[3px]" style={labelStyle}>
+      <AppText
+        variant="footnote"
+        hasScaleLimit
+        tone="muted"
+        className="absolute top-[3px]"
+        style={labelStyle}
+      >
         {label}
       </AppText>
     </>
