@@ -15,7 +15,7 @@ export function ScoreGaugeRow({
       <ArcGauge value={value} max={100} color={metric.color} size={112}>
         <Figure value={metric.formatValue(value)} size="md" />
       </ArcGauge>
-      <View className="shrink grow basis-30 pb-2">{children}</View>
+      <View className="shrink grow basis-[7.5rem] pb-2">{children}</View>
     </View>
   );
 }

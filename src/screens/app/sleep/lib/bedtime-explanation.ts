@@ -75,7 +75,6 @@ function explainCountBack(bedtime: SuggestedBedtime, clock: ClockFormat): Explan
 
 export function explainBedtime(bedtime: SuggestedBedtime, clock: ClockFormat): Calculation {
   const rounded = formatMinuteOfDay(bedtime.roundedBedtime, clock);
-  const earliest = formatMinuteOfDay(bedtime.earliestBedtime, clock);
   return {
     steps: [
       explainUsualNight(bedtime, clock),
@@ -83,7 +82,7 @@ export function explainBedtime(bedtime: SuggestedBedtime, clock: ClockFormat): C
       explainCountBack(bedtime, clock),
     ],
     total: {
-      formula: `Later of ${rounded} and ${earliest}`,
+      formula: `${rounded} is ${bedtime.isLimited ? 'before' : 'within'} the limit`,
       value: formatMinuteOfDay(bedtime.minuteOfDay, clock),
     },
   };
