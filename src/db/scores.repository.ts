@@ -1,4 +1,4 @@
-import { desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { desc, eq, getTableColumns, lt, sql, type SQL } from 'drizzle-orm';
 import { listDates, mergeRanges, type DateRange, type LocalDate } from '@/domain/dates';
 import { createEmptySummary, type DayScores, type DaySummary } from '@/domain/scores/day-scores';
 import type { Orm } from './database.types';
@@ -40,6 +40,10 @@ export async function listProvisionalDates(orm: Orm): Promise<LocalDate[]> {
     .from(scores)
     .where(eq(scores.isProvisional, true));
   return rows.map((row) => row.localDate);
+}
+
+export async function hasScoresBelowVersion(orm: Orm, methodVersion: number): Promise<boolean> {
+  return (await orm.$count(scores, lt(scores.methodVersion, methodVersion))) > 0;
 }
 
 async function markMatchingDaysStale(orm: Orm, condition: SQL): Promise<void> {

@@ -70,6 +70,12 @@ export function createAccount(dependencies: AccountDependencies): Account {
     return { revocation };
   }
 
+  async function removeConnectionAndHistory(): Promise<DisconnectResult> {
+    const result = await removeConnection(deleteSyncedData);
+    await database.vacuum();
+    return result;
+  }
+
   async function storeConnection({ tokens, grantedScopes }: Authorization, accountHash: string) {
     await database.write(async (transaction) => {
       const lastSyncAt = (await readConnection(transaction))?.lastSyncAt ?? null;
@@ -94,7 +100,7 @@ export function createAccount(dependencies: AccountDependencies): Account {
     }
 
     await sync.runExclusive(async () => {
-      if (isOtherAccount) await removeConnection(deleteSyncedData);
+      if (isOtherAccount) await removeConnectionAndHistory();
       await storeConnection(authorization, accountHash);
     });
     isFirstSync.set((await readCoverage(database.reader)).lastReadDate === null);
@@ -114,12 +120,11 @@ export function createAccount(dependencies: AccountDependencies): Account {
     },
 
     disconnect: ({ deletesHistory }) =>
-      sync.runExclusive(async () => {
-        if (!deletesHistory) return removeConnection((orm) => saveConnection(orm, null));
-        const result = await removeConnection(deleteSyncedData);
-        await database.vacuum();
-        return result;
-      }),
+      sync.runExclusive(() =>
+        deletesHistory
+          ? removeConnectionAndHistory()
+          : removeConnection((orm) => saveConnection(orm, null)),
+      ),
 
     async deleteAllData() {
       const result = await sync.runExclusive(() => removeConnection(deleteAllRows));

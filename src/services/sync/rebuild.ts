@@ -2,7 +2,7 @@ import { readSyncedRange } from '@/db/daily-metrics.repository';
 import type { Orm } from '@/db/database.types';
 import { readUnfinishedJobs, saveJob } from '@/db/jobs.repository';
 import { readProfile, updateProfile } from '@/db/profile.repository';
-import { markScoresStale } from '@/db/scores.repository';
+import { hasScoresBelowVersion, markScoresStale } from '@/db/scores.repository';
 import { readSleepSessions, storeSleepSessions } from '@/db/sleep.repository';
 import { readWorkouts, storeWorkouts } from '@/db/workouts.repository';
 import {
@@ -39,7 +39,9 @@ async function redateRecords(orm: Orm, range: DateRange, now: Instant): Promise<
 
 async function readOrCreateJob(orm: Orm): Promise<SyncJob | null> {
   const { rebuild } = await readUnfinishedJobs(orm);
-  if (rebuild) return rebuild;
+  if (rebuild && rebuild.cursorDate >= rebuild.fromDate) return rebuild;
+  // A job that an earlier app version began leaves its first dates outdated, so it starts again.
+  if (rebuild && !(await hasScoresBelowVersion(orm, METHOD_VERSION))) return rebuild;
   const range = await readSyncedRange(orm);
   return range && createJob('rebuild', range);
 }

@@ -85,6 +85,12 @@ describe('connect as another account', () => {
     expect(app.service.revokedTokens).toEqual(['refresh-account-1']);
   });
 
+  it("leaves no free page with the other account's rows in the file", async () => {
+    await app.connect(async () => true);
+
+    expect(await app.connection.query('PRAGMA freelist_count', [])).toEqual([[0]]);
+  });
+
   it('also asks after a disconnect that kept the history', async () => {
     await app.runtime.account.disconnect({ deletesHistory: false });
 
