@@ -1,3 +1,4 @@
+import { eq } from 'drizzle-orm';
 import type { Plan } from '@/domain/records';
 import type { Orm } from './database.types';
 import { plans } from './schema/user-data';
@@ -9,4 +10,8 @@ export function readPlans(orm: Orm): Promise<Plan[]> {
 
 export function savePlans(orm: Orm, records: readonly Plan[]): Promise<void> {
   return upsertRows(orm, plans, records);
+}
+
+export async function deletePlan(orm: Orm, id: string): Promise<void> {
+  await orm.delete(plans).where(eq(plans.id, id));
 }

@@ -75,3 +75,9 @@ export function describeAbsence(metric: Metric, report: DayReport, timing: DayTi
   const loadingTypes = isBuildingBaseline ? report.loadingBaselineTypes : report.loadingTypes;
   return usesAny(loadingTypes) ? LOADING : absence;
 }
+
+/** Says why a day has no records of `type`, for data that is not a metric. */
+export function describeMissingRecords(type: DataType, report: DayReport): Absence {
+  if (report.forbiddenTypes.includes(type)) return NEEDS_ACCESS;
+  return report.loadingTypes.includes(type) ? LOADING : NO_DATA;
+}

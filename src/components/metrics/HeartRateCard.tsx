@@ -1,0 +1,51 @@
+import { View } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { CardHeader } from '@/components/CardHeader';
+import { LineChart } from '@/components/charts/LineChart';
+import { Figure } from '@/components/Figure';
+import { getHeartRateExtent } from '@/domain/heart-rate';
+import type { Absence } from '@/lib/metrics/absence';
+import { AbsenceNote } from './AbsenceNote';
+
+interface HeartRateCardProps {
+  /** One element per minute. */
+  readings: (number | null)[];
+  /** Follows "Heart rate", such as "through the day". */
+  period: string;
+  tickIndexes: number[];
+  formatIndex: (index: number) => string;
+  /** Shown when `readings` has no value. */
+  absence: Absence;
+}
+
+export function HeartRateCard({ readings, period, tickIndexes, formatIndex, absence }: HeartRateCardProps) {
+  const extent = getHeartRateExtent(readings);
+  if (!extent) {
+    return (
+      <Card>
+        <CardHeader title="Heart rate" />
+        <AbsenceNote absence={absence} />
+      </Card>
+    );
+  }
+
+  const formatExtreme = (bpm: number) => `${bpm} beats per minute at ${formatIndex(readings.indexOf(bpm))}`;
+  const range = extent.min === extent.max ? `${extent.min}` : `${extent.min}–${extent.max}`;
+  return (
+    <Card>
+      <View aria-hidden>
+        <Figure size="md" value={range} unit="bpm" />
+        <AppText variant="caption" tone="muted">{`Heart rate ${period}`}</AppText>
+      </View>
+      <LineChart
+        values={readings}
+        color="heart"
+        height={160}
+        xTicks={tickIndexes.map((index) => ({ index, label: formatIndex(index) }))}
+        formatPoint={(index, bpm) => `${formatIndex(index)} · ${bpm} bpm`}
+        summary={`Heart rate ${period}: lowest ${formatExtreme(extent.min)}, highest ${formatExtreme(extent.max)}.`}
+      />
+    </Card>
+  );
+}

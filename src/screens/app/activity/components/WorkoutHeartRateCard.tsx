@@ -1,0 +1,26 @@
+import { HeartRateCard } from '@/components/metrics/HeartRateCard';
+import { useSettings } from '@/contexts/runtime-context';
+import { MINUTE_MS } from '@/domain/dates';
+import type { Workout } from '@/domain/records';
+import { formatTime } from '@/lib/format-time';
+import type { Absence } from '@/lib/metrics/absence';
+
+interface WorkoutHeartRateCardProps {
+  workout: Workout;
+  readings: (number | null)[];
+  absence: Absence;
+}
+
+export function WorkoutHeartRateCard({ workout, readings, absence }: WorkoutHeartRateCardProps) {
+  const { clock } = useSettings();
+  const lastIndex = readings.length - 1;
+  return (
+    <HeartRateCard
+      readings={readings}
+      period="during the workout"
+      tickIndexes={[...new Set([0, Math.round(lastIndex / 2), lastIndex])]}
+      formatIndex={(index) => formatTime(workout.startUtc + index * MINUTE_MS, workout.offsetMin, clock)}
+      absence={absence}
+    />
+  );
+}
