@@ -27,7 +27,7 @@ export function BandBattery() {
       accessible
       role="group"
       aria-label={`Band battery: ${level ?? 'unknown'}${lastSeen ? `, last seen ${lastSeen}` : ''}.`}
-      className="max-w-[28%] items-end xs:min-w-18"
+      className="ml-auto items-end xs:min-w-18"
     >
       <View className="flex-row items-center gap-1">
         <Icon icon={getBatteryIcon(batteryPct)} color={level ? 'foreground' : 'muted'} />
@@ -36,7 +36,7 @@ export function BandBattery() {
         </AppText>
       </View>
       {lastSeen ? (
-        <AppText variant="caption" hasScaleLimit tone="muted" className="text-right">
+        <AppText variant="caption" hasScaleLimit tone="muted">
           {lastSeen}
         </AppText>
       ) : null}

@@ -6,7 +6,7 @@ export function ChartRow({ chart, children }: PropsWithChildren<{ chart: ReactNo
   return (
     <View className="flex-row flex-wrap items-center gap-3">
       <View className="max-w-full min-w-[48%]">{children}</View>
-      {chart ? <View className="grow basis-24">{chart}</View> : null}
+      <View className="grow basis-24">{chart}</View>
     </View>
   );
 }

@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import { Tile } from '@/components/Tile';
 import type { MetricReading } from '@/lib/metrics/metric-reading';
 import { useMetricCardProps } from '../hooks/useMetricCardProps';
@@ -11,9 +10,7 @@ export function MetricTile({ reading }: { reading: MetricReading }) {
   return (
     <Tile title={label} icon={icon} color={color} {...cardProps}>
       <ReadingSummary reading={reading} />
-      <View className="mt-auto">
-        <MetricSpark reading={reading} />
-      </View>
+      <MetricSpark reading={reading} className="mt-auto" />
     </Tile>
   );
 }

@@ -21,11 +21,14 @@ export function ReadingSummary({ reading, size, unit = reading.metric.unit }: Re
       </View>
     );
   }
+
+  const { metric, value, delta, isPartial } = reading;
   return (
     <View>
-      <Figure value={reading.metric.formatValue(reading.value)} unit={unit} size={size} />
-      {reading.delta ? <Delta {...reading.delta} /> : <Caption text="No baseline yet" />}
-      {reading.isPartial && <Caption text="so far today" />}
+      <Figure value={metric.formatValue(value)} unit={unit} size={size} />
+      {delta && <Delta {...delta} />}
+      {isPartial && <Caption text="so far today" />}
+      {!delta && !isPartial && <Caption text="No baseline yet" />}
     </View>
   );
 }

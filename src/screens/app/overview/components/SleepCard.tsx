@@ -7,6 +7,7 @@ import { formatDuration, formatSpokenDuration, formatTime } from '@/lib/format-t
 import type { MetricReading } from '@/lib/metrics/metric-reading';
 import { useMetricCardProps } from '../hooks/useMetricCardProps';
 import { ChartRow } from './ChartRow';
+import { MetricSpark } from './MetricSpark';
 import { Caption, ReadingSummary } from './ReadingSummary';
 
 interface SleepCardProps {
@@ -29,8 +30,10 @@ export function SleepCard({ reading, asleepMin, night }: SleepCardProps) {
     asleepMin !== null && `${formatSpokenDuration(asleepMin)} asleep.`,
     times && `In bed from ${times.join(' to ')}.`,
   ];
-  const hypnogram = night && night.segments.length > 0 && (
+  const chart = night?.segments.length ? (
     <CompactHypnogram segments={night.segments} start={night.bedtime} end={night.wake} />
+  ) : (
+    <MetricSpark reading={reading} />
   );
 
   return (
@@ -42,7 +45,7 @@ export function SleepCard({ reading, asleepMin, night }: SleepCardProps) {
         trailing={times && <Caption text={times.join(' – ')} />}
         hasChevron
       />
-      <ChartRow chart={hypnogram}>
+      <ChartRow chart={chart}>
         <ReadingSummary
           reading={reading}
           size="md"

@@ -53,5 +53,6 @@ export function describeReadinessDrivers(
   const opening = formatClause(first).replace(/^./, (letter) => letter.toUpperCase());
   if (!second) return `${opening}.`;
   const conjunction = Math.sign(first.effect) === Math.sign(second.effect) ? ' and' : ', but';
-  return `${opening}${conjunction} ${formatClause(second)}.`;
+  const suffix = Math.sign(first.difference) === Math.sign(second.difference) ? ' too' : '';
+  return `${opening}${conjunction} ${formatClause(second)}${suffix}.`;
 }
