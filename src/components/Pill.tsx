@@ -21,7 +21,11 @@ export function Pill({ label, icon, isAccented = false, className }: PillProps) 
   return (
     <View className={getPillClasses({ isAccented, className })}>
       {icon && <Icon icon={icon} color={isAccented ? 'onAccent' : 'foreground'} size={16} />}
-      <AppText variant="control" tone={isAccented ? 'inverse' : 'default'} className="shrink">
+      <AppText
+        variant="control"
+        tone={isAccented ? 'inverse' : 'default'}
+        className="min-w-0 shrink"
+      >
         {label}
       </AppText>
     </View>

@@ -1,10 +1,10 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { cn } from 'tailwind-variants';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Pill } from '@/components/Pill';
 import type { LocalDate } from '@/domain/dates';
 import { RATINGS } from '@/domain/journal/entry-schema';
