@@ -26,7 +26,6 @@ export function DemographicsFields({ form }: { form: DemographicsForm }) {
         error={birthYear.fieldState.error?.message}
         placeholder="YYYY"
         inputMode="numeric"
-        autoComplete="birthdate-year"
         enterKeyHint="done"
         {...birthYear.field}
       />
