@@ -1,4 +1,12 @@
-import { addDays, DAY_MS, getUtcMidnight, HOUR_MS, MINUTE_MS, type Instant, type LocalDate } from './dates';
+import {
+  addDays,
+  DAY_MS,
+  getUtcMidnight,
+  HOUR_MS,
+  MINUTE_MS,
+  type Instant,
+  type LocalDate,
+} from './dates';
 import type { TimeWindow } from './heart-rate';
 import type { SleepSession, Workout } from './records';
 import { getZoneOffsetMin } from './time-zones';
@@ -24,7 +32,10 @@ export interface OffsetEvidence {
   timeZone: string;
 }
 
-function estimateOffsetMin(instant: Instant, { sessions, workouts, timeZone }: OffsetEvidence): number {
+function estimateOffsetMin(
+  instant: Instant,
+  { sessions, workouts, timeZone }: OffsetEvidence,
+): number {
   const getDistanceMs = (observation: { at: Instant }) => Math.abs(observation.at - instant);
   const [nearest] = [
     ...sessions.map((session) => ({ at: session.startUtc, offsetMin: session.startOffsetMin })),
@@ -55,7 +66,13 @@ export function getDayWindow(date: LocalDate, evidence: OffsetEvidence): DayWind
   while (offsetChangeAt < end && estimateOffsetMin(offsetChangeAt, evidence) !== endOffsetMin) {
     offsetChangeAt += HOUR_MS;
   }
-  return { start, end, startOffsetMin, endOffsetMin, offsetChangeAt: Math.min(offsetChangeAt, end) };
+  return {
+    start,
+    end,
+    startOffsetMin,
+    endOffsetMin,
+    offsetChangeAt: Math.min(offsetChangeAt, end),
+  };
 }
 
 export function getOffsetInDay(dayWindow: DayWindow, instant: Instant): number {

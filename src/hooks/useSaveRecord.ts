@@ -18,12 +18,20 @@ interface SaveRecordOptions<Stored> {
   record: Stored | null;
   /** Capitalised, such as "Plan". */
   recordName: string;
-  writeRecords: (transaction: Orm, records: (EditableFields<Stored> & RecordIdentity)[]) => Promise<void>;
+  writeRecords: (
+    transaction: Orm,
+    records: (EditableFields<Stored> & RecordIdentity)[],
+  ) => Promise<void>;
   onSaved: () => void;
 }
 
 /** Saves an editor's record to the dataset on screen. */
-export function useSaveRecord<Stored extends RecordIdentity>({ record, recordName, writeRecords, onSaved }: SaveRecordOptions<Stored>) {
+export function useSaveRecord<Stored extends RecordIdentity>({
+  record,
+  recordName,
+  writeRecords,
+  onSaved,
+}: SaveRecordOptions<Stored>) {
   const { database, clock } = useDataset();
   const { device } = useRuntime();
   // One id per editor makes a repeated save an update.
@@ -33,7 +41,9 @@ export function useSaveRecord<Stored extends RecordIdentity>({ record, recordNam
     mutationFn(fields: EditableFields<Stored>) {
       const now = clock.now();
       const identity = { id, createdAt: record?.createdAt ?? now, updatedAt: now };
-      return database.write((transaction) => writeRecords(transaction, [{ ...fields, ...identity }]));
+      return database.write((transaction) =>
+        writeRecords(transaction, [{ ...fields, ...identity }]),
+      );
     },
     onSuccess: () => showToast(`${recordName} saved`),
   });

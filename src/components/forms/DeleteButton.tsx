@@ -17,7 +17,12 @@ interface DeleteButtonProps {
 }
 
 /** Deletes one record of the dataset on screen, after a confirmation. */
-export function DeleteButton({ recordName, description, deleteRecord, onDeleted }: DeleteButtonProps) {
+export function DeleteButton({
+  recordName,
+  description,
+  deleteRecord,
+  onDeleted,
+}: DeleteButtonProps) {
   const { database } = useDataset();
   const [isConfirming, setIsConfirming] = useState(false);
   const noun = recordName.toLowerCase();
@@ -33,12 +38,20 @@ export function DeleteButton({ recordName, description, deleteRecord, onDeleted 
 
   return (
     <>
-      <AppButton isCompact variant="quietDanger" icon={Trash} label={`Delete ${noun}`} onPress={() => setIsConfirming(true)} />
+      <AppButton
+        isCompact
+        variant="quietDanger"
+        icon={Trash}
+        label={`Delete ${noun}`}
+        onPress={() => setIsConfirming(true)}
+      />
       <ConfirmDialog
         isOpen={isConfirming}
         title={`Delete ${noun}?`}
         message={description}
-        actions={[{ label: 'Delete', variant: 'danger', isBusy: isPending, onPress: confirmDelete }]}
+        actions={[
+          { label: 'Delete', variant: 'danger', isBusy: isPending, onPress: confirmDelete },
+        ]}
         onCancel={() => setIsConfirming(false)}
       />
     </>

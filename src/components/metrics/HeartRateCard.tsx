@@ -19,7 +19,13 @@ interface HeartRateCardProps {
   absence: Absence;
 }
 
-export function HeartRateCard({ readings, period, tickIndexes, formatIndex, absence }: HeartRateCardProps) {
+export function HeartRateCard({
+  readings,
+  period,
+  tickIndexes,
+  formatIndex,
+  absence,
+}: HeartRateCardProps) {
   const extent = getHeartRateExtent(readings);
   if (!extent) {
     return (
@@ -30,7 +36,8 @@ export function HeartRateCard({ readings, period, tickIndexes, formatIndex, abse
     );
   }
 
-  const formatExtreme = (bpm: number) => `${bpm} beats per minute at ${formatIndex(readings.indexOf(bpm))}`;
+  const formatExtreme = (bpm: number) =>
+    `${bpm} beats per minute at ${formatIndex(readings.indexOf(bpm))}`;
   const range = extent.min === extent.max ? `${extent.min}` : `${extent.min}–${extent.max}`;
   return (
     <Card>

@@ -8,6 +8,12 @@ import { ZONE_STYLES } from '@/lib/metrics/zone-text';
 export function ZoneMeters({ zoneMin }: { zoneMin: ZoneMinutes }) {
   const totalMin = sumZoneMinutes(zoneMin);
   return ZONE_NAMES.map((zone) => (
-    <Meter key={zone} {...ZONE_STYLES[zone]} value={zoneMin[zone]} max={totalMin} valueText={`${formatNumber(zoneMin[zone])} min`} />
+    <Meter
+      key={zone}
+      {...ZONE_STYLES[zone]}
+      value={zoneMin[zone]}
+      max={totalMin}
+      valueText={`${formatNumber(zoneMin[zone])} min`}
+    />
   ));
 }

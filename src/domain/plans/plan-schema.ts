@@ -10,9 +10,14 @@ const commonShape = {
   title: z.string().check(
     z.trim(),
     z.minLength(1, 'The plan needs a title.'),
-    z.refine((title) => countCodePoints(title) <= MAX_TITLE_LENGTH, `The title can have at most ${MAX_TITLE_LENGTH} characters.`),
+    z.refine(
+      (title) => countCodePoints(title) <= MAX_TITLE_LENGTH,
+      `The title can have at most ${MAX_TITLE_LENGTH} characters.`,
+    ),
   ),
-  days: z.array(z.int().check(z.gte(0), z.lte(6))).check(z.minLength(1, 'Choose at least one day.')),
+  days: z
+    .array(z.int().check(z.gte(0), z.lte(6)))
+    .check(z.minLength(1, 'Choose at least one day.')),
   active: z.boolean(),
 };
 

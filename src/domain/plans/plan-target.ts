@@ -61,11 +61,14 @@ export function parseTarget(input: TargetInput): ParsedTarget {
 
   const isDuration = metric === 'sleepMin';
   const minutes = parseWholeNumber(input.minutes);
-  const target = isDuration ? parseWholeNumber(input.hours) * 60 + minutes : parseWholeNumber(input.amount);
+  const target = isDuration
+    ? parseWholeNumber(input.hours) * 60 + minutes
+    : parseWholeNumber(input.amount);
   const limit = TARGET_LIMITS[metric];
 
   if (Number.isNaN(target)) return { error: 'The target takes whole numbers only.' };
-  if (isDuration && (minutes < 0 || minutes > 59)) return { error: 'Minutes must be from 0 to 59.' };
+  if (isDuration && (minutes < 0 || minutes > 59))
+    return { error: 'Minutes must be from 0 to 59.' };
   if (target <= 0) return { error: 'The target must be greater than 0.' };
   if (target > limit.max) return { error: `The target can be at most ${limit.text}.` };
   return { target };

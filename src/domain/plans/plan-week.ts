@@ -1,4 +1,11 @@
-import { addDays, getMinuteOfDay, getWeekday, HOUR_MS, toLocalDate, type LocalDate } from '../dates';
+import {
+  addDays,
+  getMinuteOfDay,
+  getWeekday,
+  HOUR_MS,
+  toLocalDate,
+  type LocalDate,
+} from '../dates';
 import type { Plan, PlanMetric, Workout } from '../records';
 import type { DaySummary } from '../scores/day-scores';
 import type { SleepDay } from '../sleep/sleep-days';
@@ -31,7 +38,8 @@ export interface WeekRecords {
 /** A date's bedtime is its evening's: between its noon and the next. */
 function findBedtime(date: LocalDate, sleepDays: readonly SleepDay[]): number | null {
   const night = listNights(sleepDays).find(
-    ({ bedtime, bedtimeOffsetMin }) => toLocalDate(bedtime - 12 * HOUR_MS, bedtimeOffsetMin) === date,
+    ({ bedtime, bedtimeOffsetMin }) =>
+      toLocalDate(bedtime - 12 * HOUR_MS, bedtimeOffsetMin) === date,
   );
   return night ? toMinutesAfterNoon(getMinuteOfDay(night.bedtime, night.bedtimeOffsetMin)) : null;
 }
@@ -60,16 +68,29 @@ function readPlanValue(metric: PlanMetric, day: DaySummary, records: WeekRecords
 }
 
 /** True while the value of `date` can still arrive or grow. */
-function isStillOpen(metric: PlanMetric, date: LocalDate, value: number | null, records: WeekRecords, today: LocalDate): boolean {
+function isStillOpen(
+  metric: PlanMetric,
+  date: LocalDate,
+  value: number | null,
+  records: WeekRecords,
+  today: LocalDate,
+): boolean {
   const isSleepMetric = metric === 'sleepMin' || metric === 'bedtime';
   if (isSleepMetric && value !== null) return false;
   if (date >= today) return true;
 
-  const isNightInProgress = records.sleepDays.some((day) => day.localDate === today && day.isNightInProgress);
+  const isNightInProgress = records.sleepDays.some(
+    (day) => day.localDate === today && day.isNightInProgress,
+  );
   return metric === 'bedtime' && date === addDays(today, -1) && isNightInProgress;
 }
 
-function getDayStatus(plan: Plan, day: DaySummary, records: WeekRecords, today: LocalDate): PlanDayStatus {
+function getDayStatus(
+  plan: Plan,
+  day: DaySummary,
+  records: WeekRecords,
+  today: LocalDate,
+): PlanDayStatus {
   const { metric, target } = plan;
   if (!plan.days.includes(getWeekday(day.localDate))) return 'notChosen';
 
@@ -80,7 +101,10 @@ function getDayStatus(plan: Plan, day: DaySummary, records: WeekRecords, today: 
 }
 
 export function evaluatePlanWeek(plan: Plan, records: WeekRecords, today: LocalDate): PlanWeek {
-  const days = records.days.map((day) => ({ date: day.localDate, status: getDayStatus(plan, day, records, today) }));
+  const days = records.days.map((day) => ({
+    date: day.localDate,
+    status: getDayStatus(plan, day, records, today),
+  }));
   return {
     days,
     metCount: days.filter((day) => day.status === 'met').length,

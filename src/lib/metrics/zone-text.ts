@@ -11,5 +11,7 @@ export const ZONE_STYLES: Record<keyof ZoneMinutes, { label: string; color: Colo
 
 /** "Fat burn 24 minutes, Cardio 13 minutes, Peak 4 minutes" */
 export function formatSpokenZones(zoneMin: ZoneMinutes): string {
-  return ZONE_NAMES.map((zone) => `${ZONE_STYLES[zone].label} ${formatSpokenDuration(zoneMin[zone])}`).join(', ');
+  return ZONE_NAMES.map(
+    (zone) => `${ZONE_STYLES[zone].label} ${formatSpokenDuration(zoneMin[zone])}`,
+  ).join(', ');
 }

@@ -13,7 +13,10 @@ export function ActivityScreen() {
     <DayDetailPage title="Activity" scoreKind="strain">
       {(report) => (
         <>
-          <StrainCard strain={readMetric(report, 'strain')} totals={TOTAL_KEYS.map((key) => readMetric(report, key))} />
+          <StrainCard
+            strain={readMetric(report, 'strain')}
+            totals={TOTAL_KEYS.map((key) => readMetric(report, key))}
+          />
           {report.day.zoneMin && <ZonesCard zoneMin={report.day.zoneMin} />}
           <SectionLabel>Workouts</SectionLabel>
           <WorkoutList report={report} />

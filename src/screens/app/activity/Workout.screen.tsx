@@ -18,14 +18,28 @@ export function WorkoutScreen({ route }: NativeStackScreenProps<RootRoutes, 'Wor
         <QueryView query={detailQuery}>
           {(detail) => {
             if (!detail) {
-              return <EmptyState icon={Dumbbell} color="muted" title="This workout is gone" message="It was deleted in your band’s app." />;
+              return (
+                <EmptyState
+                  icon={Dumbbell}
+                  color="muted"
+                  title="This workout is gone"
+                  message="It was deleted in your band’s app."
+                />
+              );
             }
             const { zoneMin } = detail.workout;
             return (
               <>
                 <WorkoutCard workout={detail.workout} />
-                <WorkoutHeartRateCard {...detail} absence={describeMissingRecords('heartRate', report)} />
-                {zoneMin ? <ZonesCard zoneMin={zoneMin} /> : <EmptyCard message="No zone time was recorded for this workout" />}
+                <WorkoutHeartRateCard
+                  {...detail}
+                  absence={describeMissingRecords('heartRate', report)}
+                />
+                {zoneMin ? (
+                  <ZonesCard zoneMin={zoneMin} />
+                ) : (
+                  <EmptyCard message="No zone time was recorded for this workout" />
+                )}
               </>
             );
           }}

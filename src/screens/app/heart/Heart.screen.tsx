@@ -27,7 +27,11 @@ export function HeartScreen() {
             <IntradayCard report={report} />
             <VitalCard title="Resting HR" reading={readMetric(report, 'restingHr')} />
             <VitalCard title="HRV (RMSSD)" reading={readMetric(report, 'hrvMs')} />
-            <HeartMetricCard title="Zone minutes" reading={readMetric(report, 'zoneMin')} spokenDetail={zoneMin ? `${formatSpokenZones(zoneMin)}.` : ''}>
+            <HeartMetricCard
+              title="Zone minutes"
+              reading={readMetric(report, 'zoneMin')}
+              spokenDetail={zoneMin ? `${formatSpokenZones(zoneMin)}.` : ''}
+            >
               {zoneMin && <ZoneMeters zoneMin={zoneMin} />}
             </HeartMetricCard>
           </>

@@ -22,7 +22,11 @@ export function PlansScreen() {
       <QueryView query={weeksQuery}>
         {(weeks) => <PlanList {...weeks} onAdd={addPlan} onEdit={(plan) => setEditor({ plan })} />}
       </QueryView>
-      <Sheet isOpen={editor !== null} onClose={closeEditor} title={editor?.plan ? 'Edit plan' : 'New plan'}>
+      <Sheet
+        isOpen={editor !== null}
+        onClose={closeEditor}
+        title={editor?.plan ? 'Edit plan' : 'New plan'}
+      >
         <PlanForm plan={editor?.plan ?? null} onDone={closeEditor} />
       </Sheet>
     </AppPage>

@@ -13,7 +13,10 @@ import { formatCount } from '@/lib/format-number';
 import { formatDuration, formatMinuteOfDay, type ClockFormat } from '@/lib/format-time';
 import type { ColorName } from '@/theme/palette';
 
-export const PLAN_METRIC_STYLES: Record<PlanMetric, { label: string; icon: LucideIcon; color: ColorName }> = {
+export const PLAN_METRIC_STYLES: Record<
+  PlanMetric,
+  { label: string; icon: LucideIcon; color: ColorName }
+> = {
   steps: { label: 'Steps', icon: Footprints, color: 'link' },
   sleepMin: { label: 'Sleep', icon: Bed, color: 'sleep' },
   zoneMin: { label: 'Zone minutes', icon: Timer, color: 'strain' },
@@ -52,12 +55,14 @@ export function describeTarget({ metric, target }: Plan, clock: ClockFormat): st
   }
 }
 
-/** "every day", "Mon–Fri" or "Mon, Wed, Sat" */
+/** "Every day", "Mon–Fri" or "Mon, Wed, Sat" */
 export function describeDays(days: readonly number[], firstWeekday: number): string {
   const week = listWeekdays(firstWeekday);
   const isChosen = week.map((weekday) => days.includes(weekday));
-  const names = week.filter((weekday) => days.includes(weekday)).map((weekday) => getWeekdayName(weekday).slice(0, 3));
-  if (names.length === week.length) return 'every day';
+  const names = week
+    .filter((weekday) => days.includes(weekday))
+    .map((weekday) => getWeekdayName(weekday).slice(0, 3));
+  if (names.length === week.length) return 'Every day';
 
   const isConsecutive = isChosen.lastIndexOf(true) - isChosen.indexOf(true) + 1 === names.length;
   return isConsecutive && names.length > 2 ? `${names[0]}–${names.at(-1)}` : names.join(', ');
@@ -66,6 +71,9 @@ export function describeDays(days: readonly number[], firstWeekday: number): str
 export function formatSpokenWeek({ days, metCount, chosenCount }: PlanWeek): string {
   const statuses = days
     .filter(({ status }) => status !== 'notChosen')
-    .map(({ date, status }) => `${getWeekdayName(getWeekday(date))} ${STATUS_LABELS[status].toLowerCase()}`);
+    .map(
+      ({ date, status }) =>
+        `${getWeekdayName(getWeekday(date))} ${STATUS_LABELS[status].toLowerCase()}`,
+    );
   return `${metCount} of ${formatCount(chosenCount, 'day')} met this week: ${statuses.join(', ')}.`;
 }

@@ -16,7 +16,10 @@ interface StrainCardProps {
 }
 
 export function StrainCard({ strain, totals }: StrainCardProps) {
-  const stats = totals.map(({ metric, value }) => ({ label: metric.label, value: formatOptionalNumber(value) }));
+  const stats = totals.map(({ metric, value }) => ({
+    label: metric.label,
+    value: formatOptionalNumber(value),
+  }));
   if (strain.value === null) {
     const hasTotals = totals.some((total) => total.value !== null);
     return <AbsenceCard reading={strain}>{hasTotals && <StatRow stats={stats} />}</AbsenceCard>;
@@ -29,10 +32,20 @@ export function StrainCard({ strain, totals }: StrainCardProps) {
         <View className="-mb-4">
           <ArcGauge value={value} max={STRAIN_FORMULA.maximum} color={metric.color}>
             <Figure size="lg" value={metric.formatValue(value)} />
-            <AppText hasScaleLimit tone="muted" className="-mt-1">{`Strain of ${STRAIN_FORMULA.maximum}`}</AppText>
+            <AppText
+              variant="caption"
+              hasScaleLimit
+              tone="muted"
+              className="-mt-1"
+            >{`Strain of ${STRAIN_FORMULA.maximum}`}</AppText>
           </ArcGauge>
         </View>
-        {delta && <Delta direction={delta.direction} text={isPartial ? `${delta.text} so far` : delta.text} />}
+        {delta && (
+          <Delta
+            direction={delta.direction}
+            text={isPartial ? `${delta.text} so far` : delta.text}
+          />
+        )}
       </View>
       <StatRow stats={stats} />
     </Card>

@@ -4,7 +4,12 @@ import { StatRow } from '@/components/StatRow';
 import { useSettings } from '@/contexts/runtime-context';
 import type { Workout } from '@/domain/records';
 import { formatDuration, formatTime } from '@/lib/format-time';
-import { formatSpokenWorkout, getWorkoutIcon, getWorkoutTitle, listWorkoutStats } from '../workout-text';
+import {
+  formatSpokenWorkout,
+  getWorkoutIcon,
+  getWorkoutTitle,
+  listWorkoutStats,
+} from '../workout-text';
 
 export function WorkoutCard({ workout, onPress }: { workout: Workout; onPress?: () => void }) {
   const { clock } = useSettings();

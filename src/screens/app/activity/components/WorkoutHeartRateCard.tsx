@@ -19,7 +19,9 @@ export function WorkoutHeartRateCard({ workout, readings, absence }: WorkoutHear
       readings={readings}
       period="during the workout"
       tickIndexes={[...new Set([0, Math.round(lastIndex / 2), lastIndex])]}
-      formatIndex={(index) => formatTime(workout.startUtc + index * MINUTE_MS, workout.offsetMin, clock)}
+      formatIndex={(index) =>
+        formatTime(workout.startUtc + index * MINUTE_MS, workout.offsetMin, clock)
+      }
       absence={absence}
     />
   );

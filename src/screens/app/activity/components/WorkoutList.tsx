@@ -20,7 +20,11 @@ export function WorkoutList({ report }: { report: DayReport }) {
           <EmptyCard icon={Dumbbell} message={emptyMessage} />
         ) : (
           workouts.map((workout) => (
-            <WorkoutCard key={workout.id} workout={workout} onPress={() => navigation.navigate('Workout', { workoutId: workout.id })} />
+            <WorkoutCard
+              key={workout.id}
+              workout={workout}
+              onPress={() => navigation.navigate('Workout', { workoutId: workout.id })}
+            />
           ))
         )
       }

@@ -19,7 +19,10 @@ export function useWorkoutDetail(workoutId: string) {
     async read(orm) {
       const workout = await readWorkout(orm, workoutId);
       if (!workout) return null;
-      const timeWindow = { start: floorToMinute(workout.startUtc), end: floorToMinute(workout.endUtc) + MINUTE_MS };
+      const timeWindow = {
+        start: floorToMinute(workout.startUtc),
+        end: floorToMinute(workout.endUtc) + MINUTE_MS,
+      };
       return { workout, readings: await readHeartRate(orm, timeWindow) };
     },
   });

@@ -28,7 +28,9 @@ export function IntradayCard({ report }: { report: DayReport }) {
           <HeartRateCard
             readings={values}
             period="through the day"
-            tickIndexes={[...values.keys()].filter((index) => getClockMinute(dayWindow, index) % TICK_INTERVAL_MIN === 0)}
+            tickIndexes={[...values.keys()].filter(
+              (index) => getClockMinute(dayWindow, index) % TICK_INTERVAL_MIN === 0,
+            )}
             formatIndex={(index) => formatMinuteOfDay(getClockMinute(dayWindow, index), clock)}
             absence={describeMissingRecords('heartRate', report)}
           />

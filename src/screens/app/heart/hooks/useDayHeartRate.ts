@@ -12,8 +12,15 @@ export function useDayHeartRate(date: LocalDate) {
     key: ['dayHeartRate', date, timeZone],
     topics: ['history'],
     async read(orm) {
-      const range = expandRange({ from: date, to: date }, OFFSET_CONTEXT_DAY_COUNT, OFFSET_CONTEXT_DAY_COUNT);
-      const [sessions, workouts] = await Promise.all([readSleepSessions(orm, range), readWorkouts(orm, range)]);
+      const range = expandRange(
+        { from: date, to: date },
+        OFFSET_CONTEXT_DAY_COUNT,
+        OFFSET_CONTEXT_DAY_COUNT,
+      );
+      const [sessions, workouts] = await Promise.all([
+        readSleepSessions(orm, range),
+        readWorkouts(orm, range),
+      ]);
       const dayWindow = getDayWindow(date, { sessions, workouts, timeZone });
       return { dayWindow, readings: await readHeartRate(orm, dayWindow) };
     },

@@ -39,7 +39,10 @@ function DayMark({ status, color, isSmall = false }: DayMarkProps) {
   return (
     <View
       className={getMarkClasses({ status, isSmall })}
-      style={[status === 'met' && { backgroundColor: tint }, status === 'upcoming' && { borderColor: tint }]}
+      style={[
+        status === 'met' && { backgroundColor: tint },
+        status === 'upcoming' && { borderColor: tint },
+      ]}
     >
       {status === 'met' && <Icon icon={Check} color="surface" size={iconSize} />}
       {status === 'missed' && <Icon icon={X} color="muted" size={iconSize} />}
@@ -54,7 +57,11 @@ export function WeekMarks({ days, color }: { days: readonly PlanDay[]; color: Co
       {days.map(({ date, status }) => (
         <View key={date} className="items-center gap-1">
           <DayMark status={status} color={color} />
-          <AppText variant="footnote" hasScaleLimit tone={status === 'notChosen' ? 'muted' : 'default'}>
+          <AppText
+            variant="footnote"
+            hasScaleLimit
+            tone={status === 'notChosen' ? 'muted' : 'default'}
+          >
             {getWeekdayName(getWeekday(date)).charAt(0)}
           </AppText>
         </View>
@@ -69,7 +76,9 @@ export function DayLegend() {
       {LEGEND_STATUSES.map((status) => (
         <View key={status} className="flex-row items-center gap-1.5">
           <DayMark isSmall status={status} color="link" />
-          <AppText variant="footnote" tone="muted">{STATUS_LABELS[status]}</AppText>
+          <AppText variant="footnote" tone="muted">
+            {STATUS_LABELS[status]}
+          </AppText>
         </View>
       ))}
     </View>

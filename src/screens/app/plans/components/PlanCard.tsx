@@ -38,7 +38,10 @@ export function PlanCard({ plan, week, onPress }: PlanCardProps) {
         )}
         <View className="shrink grow basis-[8rem]">
           <AppText variant="title">{plan.title}</AppText>
-          <AppText tone="muted">{`${target} · ${days}`}</AppText>
+          <AppText tone="muted">{target}</AppText>
+          <AppText variant="caption" tone="muted">
+            {days}
+          </AppText>
         </View>
       </View>
       {plan.active && <WeekMarks days={week.days} color={color} />}

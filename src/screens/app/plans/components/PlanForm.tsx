@@ -7,6 +7,7 @@ import { Field } from '@/components/forms/Field';
 import { FieldError } from '@/components/forms/FieldError';
 import { SampleEditNote } from '@/components/forms/SampleEditNote';
 import { TextField } from '@/components/forms/TextField';
+import { ListGroup } from '@/components/ListGroup';
 import { SheetBody } from '@/components/overlays/SheetBody';
 import { SwitchRow } from '@/components/ToggleRows';
 import { useLocale } from '@/contexts/runtime-context';
@@ -27,7 +28,9 @@ export function PlanForm({ plan, onDone }: PlanFormOptions) {
 
   const footer = (
     <>
-      {hasSaveFailed && <FieldError message="This plan couldn’t be saved. It’s still here, so try again." />}
+      {hasSaveFailed && (
+        <FieldError message="This plan couldn’t be saved. It’s still here, so try again." />
+      )}
       <AppButton label="Save plan" isBusy={isSaving} onPress={savePlan} />
     </>
   );
@@ -38,32 +41,58 @@ export function PlanForm({ plan, onDone }: PlanFormOptions) {
       <Controller
         control={control}
         name="title"
-        render={({ field }) => <TextField label="Title" placeholder="Weekday walks" returnKeyType="done" error={errors.title?.message} {...field} />}
+        render={({ field }) => (
+          <TextField
+            label="Title"
+            placeholder="Weekday walks"
+            returnKeyType="done"
+            error={errors.title?.message}
+            {...field}
+          />
+        )}
       />
       <Controller
         control={control}
         name="goal"
-        render={({ field }) => <TargetFields value={field.value} onChange={field.onChange} error={errors.goal?.message} />}
+        render={({ field }) => (
+          <TargetFields
+            value={field.value}
+            onChange={field.onChange}
+            error={errors.goal?.message}
+          />
+        )}
       />
       <Controller
         control={control}
         name="days"
         render={({ field }) => (
           <Field label="Days" error={errors.days?.message}>
-            <ChipGroup label="Days" options={dayOptions} values={field.value} onChange={(days) => field.onChange(days.sort())} />
+            <ChipGroup
+              label="Days"
+              options={dayOptions}
+              values={field.value}
+              onChange={(days) => field.onChange(days.sort())}
+            />
           </Field>
         )}
       />
       {plan && (
         <>
           <View className="-mx-4">
-            <Controller
-              control={control}
-              name="active"
-              render={({ field }) => (
-                <SwitchRow title="Pause this plan" description="It stays in your list, without its week." value={!field.value} onChange={(isPaused) => field.onChange(!isPaused)} />
-              )}
-            />
+            <ListGroup>
+              <Controller
+                control={control}
+                name="active"
+                render={({ field }) => (
+                  <SwitchRow
+                    title="Pause this plan"
+                    description="It stays in your list, without its week."
+                    value={!field.value}
+                    onChange={(isPaused) => field.onChange(!isPaused)}
+                  />
+                )}
+              />
+            </ListGroup>
           </View>
           <DeleteButton
             recordName="Plan"

@@ -35,7 +35,9 @@ export function PlanList({ range, items, onAdd, onEdit }: PlanListProps) {
 
   const activeItems = items.filter(({ plan }) => plan.active);
   const pausedItems = items.filter(({ plan }) => !plan.active);
-  const renderCard = (item: PlanItem) => <PlanCard key={item.plan.id} {...item} onPress={() => onEdit(item.plan)} />;
+  const renderCard = (item: PlanItem) => (
+    <PlanCard key={item.plan.id} {...item} onPress={() => onEdit(item.plan)} />
+  );
   return (
     <>
       {activeItems.length > 0 && (

@@ -28,27 +28,43 @@ function TargetValueField({ value, onChange, error }: TargetFieldsProps) {
     case 'bedtime':
       return (
         <Field label="In bed by" help="A day’s bedtime is that evening’s, even after midnight.">
-          <TimePicker label="In bed by" clock={clock} value={value.minuteOfDay} onChange={(minuteOfDay) => onChange({ ...value, minuteOfDay })} />
+          <TimePicker
+            label="In bed by"
+            clock={clock}
+            value={value.minuteOfDay}
+            onChange={(minuteOfDay) => onChange({ ...value, minuteOfDay })}
+          />
         </Field>
       );
     case 'sleepMin':
       return (
         <View className="gap-2">
           <View className="flex-row gap-3">
-            <View className="flex-1"><TextField label="Hours" {...getInputProps('hours')} /></View>
-            <View className="flex-1"><TextField label="Minutes" {...getInputProps('minutes')} /></View>
+            <View className="flex-1">
+              <TextField label="Hours" {...getInputProps('hours')} />
+            </View>
+            <View className="flex-1">
+              <TextField label="Minutes" {...getInputProps('minutes')} />
+            </View>
           </View>
           <FieldError message={error} />
         </View>
       );
     default:
-      return <TextField label={`${PLAN_METRIC_STYLES[value.metric].label} a day`} error={error} {...getInputProps('amount')} />;
+      return (
+        <TextField
+          label={`${PLAN_METRIC_STYLES[value.metric].label} a day`}
+          error={error}
+          {...getInputProps('amount')}
+        />
+      );
   }
 }
 
 export function TargetFields({ value, onChange, error }: TargetFieldsProps) {
   function selectMetric(metric: PlanMetric) {
-    if (metric !== value.metric) onChange(toTargetInput({ metric, target: DEFAULT_TARGETS[metric] }));
+    if (metric !== value.metric)
+      onChange(toTargetInput({ metric, target: DEFAULT_TARGETS[metric] }));
   }
 
   return (
@@ -57,7 +73,16 @@ export function TargetFields({ value, onChange, error }: TargetFieldsProps) {
         <View role="radiogroup" aria-label="Target" className="flex-row flex-wrap gap-x-2">
           {PLAN_METRICS.map((metric) => {
             const { label, icon } = PLAN_METRIC_STYLES[metric];
-            return <ChoiceChip key={metric} role="radio" label={label} icon={icon} isSelected={metric === value.metric} onPress={() => selectMetric(metric)} />;
+            return (
+              <ChoiceChip
+                key={metric}
+                role="radio"
+                label={label}
+                icon={icon}
+                isSelected={metric === value.metric}
+                onPress={() => selectMetric(metric)}
+              />
+            );
           })}
         </View>
       </Field>

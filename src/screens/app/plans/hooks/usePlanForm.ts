@@ -1,12 +1,22 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { savePlans } from '@/db/plans.repository';
-import { planFormSchema, type ParsedPlanForm, type PlanFormValues } from '@/domain/plans/plan-schema';
+import {
+  planFormSchema,
+  type ParsedPlanForm,
+  type PlanFormValues,
+} from '@/domain/plans/plan-schema';
 import { DEFAULT_TARGETS, toTargetInput } from '@/domain/plans/plan-target';
 import type { Plan } from '@/domain/records';
 import { useSaveRecord } from '@/hooks/useSaveRecord';
 
-const NEW_PLAN = { title: '', metric: 'steps', target: DEFAULT_TARGETS.steps, days: [0, 1, 2, 3, 4, 5, 6], active: true } satisfies Partial<Plan>;
+const NEW_PLAN = {
+  title: '',
+  metric: 'steps',
+  target: DEFAULT_TARGETS.steps,
+  days: [0, 1, 2, 3, 4, 5, 6],
+  active: true,
+} satisfies Partial<Plan>;
 
 export interface PlanFormOptions {
   /** Null for a new plan. */
@@ -20,7 +30,12 @@ export function usePlanForm({ plan, onDone }: PlanFormOptions) {
     resolver: zodResolver(planFormSchema),
     defaultValues: { title, days, active, goal: toTargetInput({ metric, target }) },
   });
-  const { saveRecord, ...saveState } = useSaveRecord({ record: plan, recordName: 'Plan', writeRecords: savePlans, onSaved: onDone });
+  const { saveRecord, ...saveState } = useSaveRecord({
+    record: plan,
+    recordName: 'Plan',
+    writeRecords: savePlans,
+    onSaved: onDone,
+  });
 
   return {
     form,

@@ -25,7 +25,10 @@ export function usePlanWeeks() {
         readWorkouts(orm, range),
       ]);
       const records = { days, sleepDays, workouts };
-      return { range, items: plans.map((plan) => ({ plan, week: evaluatePlanWeek(plan, records, today) })) };
+      return {
+        range,
+        items: plans.map((plan) => ({ plan, week: evaluatePlanWeek(plan, records, today) })),
+      };
     },
   });
 }
