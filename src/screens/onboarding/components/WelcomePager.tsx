@@ -1,12 +1,7 @@
 import { useRef, useState } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
-import {
-  Carousel,
-  Pagination,
-  type CarouselPanGesture,
-  type CarouselRef,
-} from 'react-native-reanimated-carousel';
+import { Carousel, Pagination, type CarouselRef } from 'react-native-reanimated-carousel';
 import { AppText } from '@/components/AppText';
 import { PrivacyIllustration } from '@/components/art/PrivacyIllustration';
 import { ScoreIllustration } from '@/components/art/ScoreIllustration';
@@ -18,12 +13,12 @@ const PAGES = [
   {
     Illustration: SunriseIllustration,
     title: 'Know how you slept, and why it matters',
-    text: 'Your band’s history, scored on this phone and ready when you wake.',
+    text: 'Your band’s history, scored on this phone every morning.',
   },
   {
     Illustration: ScoreIllustration,
     title: 'See how every score adds up',
-    text: 'Sleep, readiness and strain, worked out step by step from your own days.',
+    text: 'Sleep, readiness and strain, explained step by step.',
   },
   {
     Illustration: PrivacyIllustration,
@@ -33,14 +28,9 @@ const PAGES = [
 ];
 
 const HORIZONTAL_MARGINS = 32;
-/** The height of a page's text at the default text size. Larger text scrolls. */
+/** The height of a page's text at the default text size. Larger text shrinks the art. */
 const TEXT_HEIGHT = 160;
 const DOT_SIZE = { width: 8, height: 8 };
-
-/** Leaves vertical drags to the scroll view of the page. */
-function configurePanGesture(gesture: CarouselPanGesture): void {
-  gesture.activeOffsetX([-10, 10]);
-}
 
 export function WelcomePager() {
   const palette = usePalette();
@@ -53,7 +43,7 @@ export function WelcomePager() {
   return (
     <View className="flex-1 justify-center">
       <View {...viewProps} className="flex-1" style={{ maxHeight }}>
-        {size.height > TEXT_HEIGHT && (
+        {size.width > 0 && (
           <Carousel
             ref={carouselRef}
             loop
@@ -61,8 +51,7 @@ export function WelcomePager() {
             style={size}
             progress={progress}
             onSnapToItem={setPageIndex}
-            onConfigurePanGesture={configurePanGesture}
-            renderItem={({ item }) => <WelcomePage {...item} artSize={size.height - TEXT_HEIGHT} />}
+            renderItem={({ item }) => <WelcomePage {...item} />}
           />
         )}
       </View>
@@ -84,24 +73,32 @@ export function WelcomePager() {
   );
 }
 
-type WelcomePageProps = (typeof PAGES)[number] & { artSize: number };
-
-function WelcomePage({ Illustration, title, text, artSize }: WelcomePageProps) {
+function WelcomePage({ Illustration, title, text }: (typeof PAGES)[number]) {
+  const [artSize, artViewProps] = useMeasuredSize();
   return (
-    <ScrollView alwaysBounceVertical={false} contentContainerClassName="items-center px-4">
-      <View style={{ width: artSize }}>
-        <Illustration />
+    <View className="flex-1 px-4">
+      <View {...artViewProps} className="flex-1 items-center">
+        <View style={{ width: artSize.height }}>
+          <Illustration />
+        </View>
       </View>
-      <AppText
-        role="heading"
-        hasScaleLimit
-        className="mt-6 max-w-85 text-center font-bold text-[28px] leading-[34px] tracking-tight xs:text-[32px] xs:leading-[38px]"
-      >
-        {title}
-      </AppText>
-      <AppText tone="muted" className="mt-2.5 max-w-80 text-center">
-        {text}
-      </AppText>
-    </ScrollView>
+      <View className="items-center gap-2.5 pt-6" style={{ minHeight: TEXT_HEIGHT }}>
+        <AppText
+          role="heading"
+          hasScaleLimit
+          className="max-w-85 text-center font-bold text-[28px] leading-[34px] tracking-tight xs:text-[32px] xs:leading-[38px]"
+        >
+          {title}
+        </AppText>
+        <AppText
+          variant="label"
+          hasScaleLimit
+          tone="muted"
+          className="max-w-80 text-center font-normal"
+        >
+          {text}
+        </AppText>
+      </View>
+    </View>
   );
 }

@@ -53,7 +53,7 @@ export function DataSection() {
         <SwitchRow
           icon={FlaskConical}
           title="Sample mode"
-          description="Look around with made-up data. Yours stays untouched."
+          description="Your own data stays untouched"
           value={isSample || isOpeningSample}
           onChange={setSampleMode}
         />
