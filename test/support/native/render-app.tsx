@@ -7,6 +7,7 @@ import { createGoogleHealthProvider } from '@/services/health/google/provider';
 import { createTestDeviceServices, type TestDeviceServices } from '@dev/node/test-device-services';
 import { createSampleData } from '@dev/sample/sample-data';
 import { OWN_DATA_SETTINGS, SAMPLE_SETTINGS } from '../settings-seeds';
+import { scopeDatabasesToTest } from './test-scoped-databases';
 
 const SETTINGS_BY_MODE = { fresh: null, sample: SAMPLE_SETTINGS, ownData: OWN_DATA_SETTINGS };
 
@@ -37,7 +38,7 @@ export function renderApp(options: RenderAppOptions): { device: TestDeviceServic
   });
   const { createSource = provider.createSource } = options;
   const App = createApp({
-    device,
+    device: { ...device, databases: scopeDatabasesToTest(device.databases) },
     healthProvider: { ...provider, createSource },
     createSampleData,
   });

@@ -37,3 +37,6 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
 // Loads the package's `react-native` entry, as Metro does. The worklets of its CommonJS build
 // capture every export of react-native, including native modules that Jest lacks.
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
+
+// The test renderer has no native views, and the bottom sheet warns when a handle is null.
+jest.spyOn(jest.requireActual('react-native'), 'findNodeHandle', 'get').mockReturnValue(() => 1);
