@@ -2,7 +2,8 @@ import * as z from 'zod/mini';
 import { DATA_TYPES } from '@/domain/data-types';
 import { MINUTE_MS, MINUTES_PER_DAY, toLocalDate, type Instant } from '@/domain/dates';
 import { entryFieldsSchema } from '@/domain/journal/entry-schema';
-import { PLAN_METRICS, SEXES, SLEEP_LEVELS } from '@/domain/records';
+import { hasValidTarget, planFieldsShape } from '@/domain/plans/plan-schema';
+import { SEXES, SLEEP_LEVELS } from '@/domain/records';
 import { preferencesSchema } from '@/domain/settings';
 
 export const FORMAT_NAME = 'dawnline-export';
@@ -131,14 +132,9 @@ export const journalEntrySchema = z.object({
   localDate: dateSchema,
 });
 
-export const planSchema = z.object({
-  ...userRecordShape,
-  title: z.string(),
-  metric: z.enum(PLAN_METRICS),
-  target: z.number(),
-  days: z.array(z.literal([0, 1, 2, 3, 4, 5, 6])),
-  active: z.boolean(),
-});
+export const planSchema = z
+  .object({ ...userRecordShape, ...planFieldsShape })
+  .check(z.refine(hasValidTarget));
 
 /** What every version of the format starts with. */
 export const signatureSchema = z.object({
