@@ -20,7 +20,7 @@ export const tagInputSchema = z
   .string()
   .check(z.trim(), limitLength(MAX_TAG_LENGTH, 'A tag can have at most 30 characters.'));
 
-export const tagSchema = tagInputSchema.check(z.minLength(1, 'A tag needs a name.'));
+const tagSchema = tagInputSchema.check(z.minLength(1, 'A tag needs a name.'));
 
 /** The rules of the user-editable fields of a `JournalEntry`, for the editor and for restore. */
 export const entryFieldsSchema = z.object({
@@ -32,8 +32,6 @@ export const entryFieldsSchema = z.object({
     .string()
     .check(limitLength(MAX_NOTE_LENGTH, 'The note can have at most 1,000 characters.')),
 });
-
-export type EntryFields = z.infer<typeof entryFieldsSchema>;
 
 /** `newTag` is a tag that was typed but not yet added. Saving adds it. */
 export const entryFormSchema = z.extend(entryFieldsSchema, { newTag: tagInputSchema });

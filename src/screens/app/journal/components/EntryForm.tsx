@@ -1,9 +1,8 @@
 import { FormProvider, type FieldErrors } from 'react-hook-form';
 import { AppButton } from '@/components/AppButton';
-import { AppText } from '@/components/AppText';
 import { FieldError } from '@/components/forms/FieldError';
+import { SampleEditNote } from '@/components/forms/SampleEditNote';
 import { SheetBody } from '@/components/overlays/SheetBody';
-import { useDataset } from '@/contexts/runtime-context';
 import type { EntryFormValues } from '@/domain/journal/entry-schema';
 import { formatList } from '@/lib/format-list';
 import { useEntryForm, type EntryFormOptions } from '../hooks/useEntryForm';
@@ -30,7 +29,6 @@ function summarizeErrors(errors: FieldErrors<EntryFormValues>): string | undefin
 
 export function EntryForm(options: EntryFormOptions) {
   const { entry, knownTags, onDone } = options;
-  const { isSample } = useDataset();
   const { form, saveEntry, isSaving, hasSaveFailed } = useEntryForm(options);
   const { errors, isDirty, isSubmitted } = form.formState;
 
@@ -45,11 +43,7 @@ export function EntryForm(options: EntryFormOptions) {
   return (
     <FormProvider {...form}>
       <SheetBody hasUnsavedChanges={isDirty} footer={footer}>
-        {isSample && (
-          <AppText variant="caption" tone="muted" className="-mt-2">
-            Edits to sample data are temporary.
-          </AppText>
-        )}
+        <SampleEditNote />
         <DateField />
         <RatingField name="mood" label="Mood" words={['Low', 'Flat', 'Okay', 'Good', 'Great']} />
         <RatingField
