@@ -1,13 +1,16 @@
 import { FormProvider, type FieldErrors } from 'react-hook-form';
 import { AppButton } from '@/components/AppButton';
+import { DeleteButton } from '@/components/forms/DeleteButton';
 import { FieldError } from '@/components/forms/FieldError';
 import { SampleEditNote } from '@/components/forms/SampleEditNote';
 import { SheetBody } from '@/components/overlays/SheetBody';
+import { useToday } from '@/contexts/TimeProvider';
+import { deleteJournalEntry } from '@/db/journal.repository';
 import type { EntryFormValues } from '@/domain/journal/entry-schema';
 import { formatList } from '@/lib/format-list';
+import { describeEntry } from '../entry-text';
 import { useEntryForm, type EntryFormOptions } from '../hooks/useEntryForm';
 import { DateField } from './DateField';
-import { DeleteEntryButton } from './DeleteEntryButton';
 import { NoteField } from './NoteField';
 import { RatingField } from './RatingField';
 import { TagsField } from './TagsField';
@@ -29,6 +32,7 @@ function summarizeErrors(errors: FieldErrors<EntryFormValues>): string | undefin
 
 export function EntryForm(options: EntryFormOptions) {
   const { entry, knownTags, onDone } = options;
+  const today = useToday();
   const { form, saveEntry, isSaving, hasSaveFailed } = useEntryForm(options);
   const { errors, isDirty, isSubmitted } = form.formState;
 
@@ -53,7 +57,14 @@ export function EntryForm(options: EntryFormOptions) {
         />
         <TagsField knownTags={knownTags} />
         <NoteField />
-        {entry && <DeleteEntryButton entry={entry} onDeleted={onDone} />}
+        {entry && (
+          <DeleteButton
+            recordName="Check-in"
+            description={describeEntry(entry, today)}
+            deleteRecord={(transaction) => deleteJournalEntry(transaction, entry.id)}
+            onDeleted={onDone}
+          />
+        )}
       </SheetBody>
     </FormProvider>
   );

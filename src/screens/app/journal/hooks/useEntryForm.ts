@@ -1,14 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { showToast } from '@/components/overlays/show-toast';
-import { useDataset, useRuntime } from '@/contexts/runtime-context';
 import { useToday } from '@/contexts/TimeProvider';
 import { saveJournalEntries } from '@/db/journal.repository';
 import { entryFormSchema, type EntryFormValues } from '@/domain/journal/entry-schema';
 import { addTag } from '@/domain/journal/tags';
 import type { JournalEntry } from '@/domain/records';
+import { useSaveRecord } from '@/hooks/useSaveRecord';
 
 export interface EntryFormOptions {
   /** Null for a new entry. */
@@ -18,11 +15,7 @@ export interface EntryFormOptions {
 }
 
 export function useEntryForm({ entry, knownTags, onDone }: EntryFormOptions) {
-  const { database, clock } = useDataset();
-  const { device } = useRuntime();
   const today = useToday();
-  // One id per form makes a repeated save an update.
-  const [id] = useState(() => entry?.id ?? device.createUuid());
 
   const form = useForm<EntryFormValues>({
     resolver: zodResolver(entryFormSchema),
@@ -37,26 +30,18 @@ export function useEntryForm({ entry, knownTags, onDone }: EntryFormOptions) {
     },
   });
 
-  const saveMutation = useMutation({
-    mutationFn: ({ newTag, tags, ...fields }: EntryFormValues) => {
-      const now = clock.now();
-      const record: JournalEntry = {
-        ...fields,
-        id,
-        tags: addTag(tags, newTag, knownTags),
-        createdAt: entry?.createdAt ?? now,
-        updatedAt: now,
-      };
-      return database.write((transaction) => saveJournalEntries(transaction, [record]));
-    },
-    onSuccess: () => showToast('Check-in saved'),
+  const { saveRecord, ...saveState } = useSaveRecord({
+    record: entry,
+    recordName: 'Check-in',
+    writeRecords: saveJournalEntries,
+    onSaved: onDone,
   });
 
   return {
     form,
-    // A callback of `mutate` is dropped on unmount, so a slow save never closes a later sheet.
-    saveEntry: form.handleSubmit((values) => saveMutation.mutate(values, { onSuccess: onDone })),
-    isSaving: saveMutation.isPending,
-    hasSaveFailed: saveMutation.isError,
+    saveEntry: form.handleSubmit(({ newTag, tags, ...fields }) =>
+      saveRecord({ ...fields, tags: addTag(tags, newTag, knownTags) }),
+    ),
+    ...saveState,
   };
 }
