@@ -27,6 +27,8 @@ const PART_NAMES: Record<PropertyKey, string | undefined> = {
   plans: 'plans',
   profile: 'profile',
   preferences: 'preferences',
+  exportedAt: 'export date',
+  coverage: 'sync dates',
 };
 
 function describeInvalidPart([key = '', index]: readonly PropertyKey[]): string {
