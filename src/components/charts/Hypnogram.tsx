@@ -28,12 +28,15 @@ interface NightProps {
 interface HypnogramProps extends NightProps {
   summary: string;
   formatTime: (instant: Instant) => string;
+  /** False labels only the two ends of the time axis. */
+  hasInnerTicks?: boolean;
 }
 
-export function Hypnogram({ summary, formatTime, ...night }: HypnogramProps) {
+export function Hypnogram({ summary, formatTime, hasInnerTicks = true, ...night }: HypnogramProps) {
   const { segments, start, end } = night;
   const timeRange = { min: start, max: end };
   const lanes = getLanes(segments);
+  const ticks = hasInnerTicks ? getTimeTicks(timeRange) : [start, end];
   const isEmpty = segments.length === 0;
 
   function getSelection(xFraction: number) {
@@ -56,7 +59,7 @@ export function Hypnogram({ summary, formatTime, ...night }: HypnogramProps) {
       summary={summary}
       height={lanes.length * LANE_HEIGHT}
       isEmpty={isEmpty}
-      xTicks={getTimeTicks(timeRange).map((instant) => ({
+      xTicks={ticks.map((instant) => ({
         xFraction: getFraction(instant, timeRange),
         label: formatTime(instant),
       }))}
