@@ -6,6 +6,11 @@ export function getOffsetChangeMin(night: Night): number {
   return night.wakeOffsetMin - night.bedtimeOffsetMin;
 }
 
+/** The instant of an offset change is not recorded, so only such a night's ends have exact times. */
+export function hasOffsetChange(night: Night): boolean {
+  return getOffsetChangeMin(night) !== 0;
+}
+
 /** Returns the offset of the session boundary nearest to `instant`: only those record one. */
 export function getNearestOffsetMin(night: Night, instant: Instant): number {
   const boundaries = night.sessions.flatMap((session) => [

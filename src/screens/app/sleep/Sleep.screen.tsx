@@ -2,48 +2,46 @@ import { useNavigation } from '@react-navigation/native';
 import { CardSkeleton } from '@/components/CardSkeleton';
 import { QueryView } from '@/components/QueryView';
 import type { DayReport } from '@/domain/day-report.types';
+import type { Night } from '@/domain/sleep/night';
 import { useMetricReader } from '@/hooks/useDayReport';
+import { useSleepDays } from '@/hooks/useHistory';
 import { useSleepBalance } from '@/hooks/useSleepBalance';
 import { DayDetailPage } from '@/layouts/DayDetail.layout';
 import { BalanceCard } from './components/BalanceCard';
+import { DeferredContent } from './components/DeferredContent';
 import { MissingScoreCard } from './components/MissingScoreCard';
 import { NapsCard } from './components/NapsCard';
 import { NightSummaryCard } from './components/NightSummaryCard';
 import { SleepStressCard } from './components/SleepStressCard';
 import { StagesCard } from './components/StagesCard';
 import { TimingCard } from './components/TimingCard';
-import { useSleepDetail } from './hooks/useSleepDetail';
+import { useStressCurve } from './hooks/useStressCurve';
 import { describeMissingNights } from './lib/balance-text';
 
-function NightSection({ report }: { report: DayReport }) {
-  const navigation = useNavigation();
+function ScoreSection({ report, night }: { report: DayReport; night: Night | null }) {
   const readMetric = useMetricReader();
-  const detailQuery = useSleepDetail(report.day.localDate);
   const score = readMetric(report, 'sleepScore');
 
+  if (score.value === null && !night) return <MissingScoreCard reading={score} />;
+  // A sync stores or deletes a night before it rescores the date.
+  if (score.value === null || !night) return <CardSkeleton />;
+  return <NightSummaryCard night={night} score={score} duration={readMetric(report, 'sleepMin')} />;
+}
+
+function StressSection({ report, night }: { report: DayReport; night: Night }) {
+  const navigation = useNavigation();
+  const readMetric = useMetricReader();
+  const curveQuery = useStressCurve(report.day.localDate);
+
   return (
-    <QueryView query={detailQuery} skeleton={<CardSkeleton chartHeight={640} />}>
-      {({ night, naps, stressCurve }) => (
-        <>
-          {score.value === null && <MissingScoreCard reading={score} />}
-          {score.value !== null && night && (
-            <>
-              <NightSummaryCard
-                night={night}
-                score={score}
-                duration={readMetric(report, 'sleepMin')}
-              />
-              <StagesCard night={night} />
-              <SleepStressCard
-                reading={readMetric(report, 'stress')}
-                night={night}
-                curve={stressCurve}
-                onOpenDetails={() => navigation.navigate('Stress')}
-              />
-            </>
-          )}
-          {naps.length > 0 && <NapsCard naps={naps} />}
-        </>
+    <QueryView query={curveQuery} skeleton={<CardSkeleton chartHeight={140} />}>
+      {(curve) => (
+        <SleepStressCard
+          reading={readMetric(report, 'stress')}
+          night={night}
+          curve={curve}
+          onOpenDetails={() => navigation.navigate('Stress')}
+        />
       )}
     </QueryView>
   );
@@ -66,16 +64,32 @@ function BalanceSection({ report }: { report: DayReport }) {
   );
 }
 
+function SleepCards({ report }: { report: DayReport }) {
+  const date = report.day.localDate;
+  const sleepDaysQuery = useSleepDays({ from: date, to: date });
+
+  return (
+    <QueryView query={sleepDaysQuery} skeleton={<CardSkeleton chartHeight={160} />}>
+      {([sleepDay]) => (
+        <>
+          <ScoreSection report={report} night={sleepDay?.night ?? null} />
+          {sleepDay?.night && <StagesCard night={sleepDay.night} />}
+          <DeferredContent>
+            {sleepDay?.night && <StressSection report={report} night={sleepDay.night} />}
+            {sleepDay && sleepDay.naps.length > 0 && <NapsCard naps={sleepDay.naps} />}
+            <BalanceSection report={report} />
+            <TimingCard endDate={date} />
+          </DeferredContent>
+        </>
+      )}
+    </QueryView>
+  );
+}
+
 export function SleepScreen() {
   return (
     <DayDetailPage title="Sleep" scoreKind="sleep">
-      {(report) => (
-        <>
-          <NightSection report={report} />
-          <BalanceSection report={report} />
-          <TimingCard endDate={report.day.localDate} />
-        </>
-      )}
+      {(report) => <SleepCards report={report} />}
     </DayDetailPage>
   );
 }

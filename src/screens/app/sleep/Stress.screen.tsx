@@ -3,13 +3,14 @@ import { MetricTrendCard } from '@/components/metrics/MetricTrendCard';
 import { QueryView } from '@/components/QueryView';
 import type { DayReport } from '@/domain/day-report.types';
 import { useMetricReader } from '@/hooks/useDayReport';
+import { useSleepDays } from '@/hooks/useHistory';
 import { DayDetailPage } from '@/layouts/DayDetail.layout';
 import { CoverageMeter } from './components/CoverageMeter';
 import { MissingScoreCard } from './components/MissingScoreCard';
 import { StressPhasesCard } from './components/StressPhasesCard';
 import { StressSummaryCard } from './components/StressSummaryCard';
 import { StressWindowCard } from './components/StressWindowCard';
-import { useSleepDetail } from './hooks/useSleepDetail';
+import { useStressCurve } from './hooks/useStressCurve';
 
 function ScoreSection({ report }: { report: DayReport }) {
   const readMetric = useMetricReader();
@@ -28,15 +29,17 @@ function ScoreSection({ report }: { report: DayReport }) {
 }
 
 function CurveSection({ report }: { report: DayReport }) {
-  const detailQuery = useSleepDetail(report.day.localDate);
+  const date = report.day.localDate;
+  const night = useSleepDays({ from: date, to: date }).data?.[0]?.night;
+  const curveQuery = useStressCurve(date);
   return (
-    <QueryView query={detailQuery} skeleton={<CardSkeleton chartHeight={320} />}>
-      {({ night, stressCurve }) =>
+    <QueryView query={curveQuery} skeleton={<CardSkeleton chartHeight={320} />}>
+      {(curve) =>
         night &&
-        stressCurve && (
+        curve && (
           <>
-            <StressWindowCard night={night} curve={stressCurve} />
-            <StressPhasesCard curve={stressCurve} />
+            <StressWindowCard night={night} curve={curve} />
+            <StressPhasesCard curve={curve} />
           </>
         )
       }

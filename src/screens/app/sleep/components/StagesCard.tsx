@@ -7,6 +7,7 @@ import { Meter } from '@/components/charts/Meter';
 import { SLEEP_LEVEL_STYLES } from '@/components/charts/sleep-level-styles';
 import { useSettings } from '@/contexts/runtime-context';
 import type { Night } from '@/domain/sleep/night';
+import { hasOffsetChange } from '@/domain/sleep/night-details';
 import { listStageShares } from '@/domain/sleep/stage-shares';
 import { formatDuration } from '@/lib/format-time';
 import { formatNightTime } from '../lib/night-text';
@@ -33,6 +34,7 @@ export function StagesCard({ night }: { night: Night }) {
           segments={night.segments}
           start={night.bedtime}
           end={night.wake}
+          hasInnerTicks={!hasOffsetChange(night)}
           summary={summary}
           formatTime={(instant) => formatNightTime(night, instant, clock)}
         />

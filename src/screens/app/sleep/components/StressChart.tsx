@@ -2,6 +2,7 @@ import { LineChart } from '@/components/charts/LineChart';
 import { useSettings } from '@/contexts/runtime-context';
 import { MINUTE_MS } from '@/domain/dates';
 import type { Night } from '@/domain/sleep/night';
+import { hasOffsetChange } from '@/domain/sleep/night-details';
 import type { StressCurve } from '@/domain/sleep/stress-curve';
 import { formatNumber } from '@/lib/format-number';
 import { formatNightTime } from '../lib/night-text';
@@ -18,7 +19,9 @@ export function StressChart({ night, curve, height }: StressChartProps) {
   const { timeWindow, windowMin, onsetIndex } = curve;
   const formatIndex = (index: number) =>
     formatNightTime(night, timeWindow.start + index * MINUTE_MS, clock);
-  const tickIndexes = [0, Math.round(windowMin / 2), windowMin];
+  const tickIndexes = hasOffsetChange(night)
+    ? [0, windowMin]
+    : [0, Math.round(windowMin / 2), windowMin];
 
   return (
     <LineChart

@@ -37,7 +37,7 @@ export function TimingCard({ endDate }: { endDate: LocalDate }) {
               <TimingStats timing={timing} dayCount={countDays(range)} />
             </>
           ) : (
-            <EmptyLine message={`No nights recorded in these ${countDays(range)} days`} />
+            <EmptyLine message={`No nights to show for these ${countDays(range)} days`} />
           )}
         </Card>
       )}
