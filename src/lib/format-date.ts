@@ -24,6 +24,11 @@ export function formatLongDate(date: LocalDate, today?: LocalDate): string {
   return formatDate(date, 'EEEE d MMMM', today);
 }
 
+/** "Thursday 7 Jan" */
+export function formatMediumDate(date: LocalDate): string {
+  return formatDate(date, 'EEEE d MMM');
+}
+
 /** "7 Jan" */
 export function formatShortDate(date: LocalDate, today?: LocalDate): string {
   return formatDate(date, 'd MMM', today);

@@ -7,7 +7,7 @@ import { Delta } from '@/components/Delta';
 import { IconButton } from '@/components/IconButton';
 import { useCurrentHour, useCurrentTime, useToday } from '@/contexts/TimeProvider';
 import type { DayReport } from '@/domain/day-report.types';
-import { formatLongDate } from '@/lib/format-date';
+import { formatMediumDate } from '@/lib/format-date';
 import { formatTimeAgo } from '@/lib/format-time';
 import type { MetricReading } from '@/lib/metrics/metric-reading';
 import { useBand } from '../hooks/useBand';
@@ -47,7 +47,7 @@ export function ReadinessHero({ reading, report }: ReadinessHeroProps) {
         className="active:opacity-70"
       >
         <AppText variant="headline" hasScaleLimit tone="inverse" className="pr-8">
-          {date === today ? getGreeting(hour) : formatLongDate(date)}
+          {date === today ? getGreeting(hour) : formatMediumDate(date)}
         </AppText>
         <HeroGauge reading={reading} score={report.scores?.readiness} />
         <SkyPanel className="gap-1">
