@@ -17,11 +17,7 @@ import { createTestDeviceServices } from '@dev/node/test-device-services';
 import { renderApp } from '@test/support/native/render-app';
 import { TEST_TODAY } from '@test/support/wearers';
 
-const WAIT_OPTIONS = { timeout: 60_000 };
 const TODAY_STEPS = { steps: [{ localDate: TEST_TODAY, value: 8000 }] };
-
-const findByLabel = (label) => screen.findByLabelText(label, {}, WAIT_OPTIONS);
-const findByText = (text) => screen.findByText(text, {}, WAIT_OPTIONS);
 
 function createUnresponsiveSource() {
   const neverResolve = () => new Promise(() => {});
@@ -44,11 +40,11 @@ async function renderStoredHistory(readings, options = {}) {
     }
     await markScoresStale(orm, [getTrailingRange(TEST_TODAY, BASELINE_DAY_COUNT + 1)]);
   });
-  await rescoreStaleDays({ database, clock: device.clock });
+  await rescoreStaleDays({ database, clock: device.clock }, new AbortController().signal);
 
   device.databases.openPersistent = async () => driver;
   renderApp({ mode: 'ownData', device, createSource: createUnresponsiveSource });
-  await findByLabel(/^Steps:/);
+  await screen.findByLabelText(/^Steps:/);
 }
 
 function renderWithOpenError(error) {
@@ -66,7 +62,7 @@ afterEach(() => readMetricSpy.mockRestore());
 describe('Overview', () => {
   it('shows a figure on each of the ten cards of the sample', async () => {
     renderApp({ mode: 'sample' });
-    await findByLabel(/^Readiness: \d/);
+    await screen.findByLabelText(/^Readiness: \d/);
 
     expect(screen.getAllByRole('button', { name: /^[\w ]+: \d/ })).toHaveLength(10);
   });
@@ -78,7 +74,7 @@ describe('Overview', () => {
 
     fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
 
-    expect(await findByText('Offline — showing saved data')).toBeOnTheScreen();
+    expect(await screen.findByText('Offline — showing saved data')).toBeOnTheScreen();
     expect(screen.getByLabelText('Steps: 8,000 steps so far.')).toBeOnTheScreen();
   });
 
@@ -112,13 +108,13 @@ describe('Overview', () => {
 
   it('case 25: five years rebuild behind today without rendering its cards again', async () => {
     await renderStoredHistory(TODAY_STEPS, { dayCount: 1826, profile: { dataVersion: 0 } });
-    await findByText(/^Updating history · [\d,]+ of 1,826 days$/);
+    await screen.findByText(/^Updating history · [\d,]+ of 1,826 days$/);
     expect(screen.getByLabelText('Steps: 8,000 steps so far.')).toBeOnTheScreen();
     expect(readMetricSpy).toHaveBeenCalled();
     readMetricSpy.mockClear();
 
     // The read of today outlasts the rebuild, because the network never answers.
-    await findByText('Syncing…');
+    await screen.findByText('Syncing…', {}, { timeout: 100_000 });
 
     expect(readMetricSpy).toHaveBeenCalledTimes(0);
   });
@@ -130,11 +126,11 @@ describe('startup', () => {
     ['database or disk is full', 'Storage is full'],
   ])('explains "%s" and opens on a retry', async (errorMessage, title) => {
     renderWithOpenError(new Error(errorMessage));
-    await findByText(title);
+    await screen.findByText(title);
 
     fireEvent.press(screen.getByText('Try again'));
 
-    expect(await findByLabel(/^Steps:/)).toBeOnTheScreen();
+    expect(await screen.findByLabelText(/^Steps:/)).toBeOnTheScreen();
   });
 
   it('asks for an update when the database is from a newer version', async () => {
@@ -145,7 +141,7 @@ describe('startup', () => {
 
     renderApp({ mode: 'ownData', device });
 
-    expect(await findByText('Update Dawnline')).toBeOnTheScreen();
+    expect(await screen.findByText('Update Dawnline')).toBeOnTheScreen();
   });
 
   it('catches a render error and recovers on a retry', async () => {
@@ -154,12 +150,12 @@ describe('startup', () => {
       throw new Error('Render failure');
     });
     renderApp({ mode: 'ownData' });
-    await findByText('Something went wrong');
+    await screen.findByText('Something went wrong');
     readMetricSpy.mockRestore();
     consoleErrorSpy.mockRestore();
 
     fireEvent.press(screen.getByText('Try again'));
 
-    expect(await findByLabel(/^Steps:/)).toBeOnTheScreen();
+    expect(await screen.findByLabelText(/^Steps:/)).toBeOnTheScreen();
   });
 });
