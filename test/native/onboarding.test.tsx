@@ -46,6 +46,15 @@ test('leaving sample mode without own data opens the last set-up step', async ()
   expect(await screen.findByText('Bring in your data')).toBeOnTheScreen();
 });
 
+test('Back leads from a resumed set-up to Welcome', async () => {
+  renderApp({ mode: 'sample', settings: { sampleMode: false } });
+  for (const title of ['Bring in your data', 'About you', 'Before you start']) {
+    await screen.findByText(title);
+    await pressControl('Back');
+  }
+  expect(await screen.findByText('Get started')).toBeOnTheScreen();
+});
+
 test('the sleep goal stops at 11 hours', async () => {
   renderApp({ mode: 'ownData', settings: { sleepGoalMin: 650 } });
   await pressControl('Settings', 'tab');
