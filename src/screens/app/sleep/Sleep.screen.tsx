@@ -3,10 +3,12 @@ import { CardSkeleton } from '@/components/CardSkeleton';
 import { QueryView } from '@/components/QueryView';
 import type { DayReport } from '@/domain/day-report.types';
 import type { Night } from '@/domain/sleep/night';
+import type { SleepDay } from '@/domain/sleep/sleep-days';
 import { useMetricReader } from '@/hooks/useDayReport';
 import { useSleepDays } from '@/hooks/useHistory';
 import { useSleepBalance } from '@/hooks/useSleepBalance';
 import { DayDetailPage } from '@/layouts/DayDetail.layout';
+import type { Absence } from '@/lib/metrics/absence';
 import { BalanceCard } from './components/BalanceCard';
 import { DeferredContent } from './components/DeferredContent';
 import { MissingScoreCard } from './components/MissingScoreCard';
@@ -18,11 +20,17 @@ import { TimingCard } from './components/TimingCard';
 import { useStressCurve } from './hooks/useStressCurve';
 import { describeMissingNights } from './lib/balance-text';
 
-function ScoreSection({ report, night }: { report: DayReport; night: Night | null }) {
+const NO_NIGHT: Absence = { kind: 'noData', message: 'No night recorded' };
+
+function ScoreSection({ report, sleepDay }: { report: DayReport; sleepDay: SleepDay }) {
+  const { night, naps } = sleepDay;
   const readMetric = useMetricReader();
   const score = readMetric(report, 'sleepScore');
 
-  if (score.value === null && !night) return <MissingScoreCard reading={score} />;
+  if (score.value === null && !night) {
+    const hasOnlyNaps = score.absence.kind === 'noData' && naps.length > 0;
+    return <MissingScoreCard reading={hasOnlyNaps ? { ...score, absence: NO_NIGHT } : score} />;
+  }
   // A sync stores or deletes a night before it rescores the date.
   if (score.value === null || !night) return <CardSkeleton />;
   return <NightSummaryCard night={night} score={score} duration={readMetric(report, 'sleepMin')} />;
@@ -70,18 +78,20 @@ function SleepCards({ report }: { report: DayReport }) {
 
   return (
     <QueryView query={sleepDaysQuery} skeleton={<CardSkeleton chartHeight={160} />}>
-      {([sleepDay]) => (
-        <>
-          <ScoreSection report={report} night={sleepDay?.night ?? null} />
-          {sleepDay?.night && <StagesCard night={sleepDay.night} />}
-          <DeferredContent>
-            {sleepDay?.night && <StressSection report={report} night={sleepDay.night} />}
-            {sleepDay && sleepDay.naps.length > 0 && <NapsCard naps={sleepDay.naps} />}
-            <BalanceSection report={report} />
-            <TimingCard endDate={date} />
-          </DeferredContent>
-        </>
-      )}
+      {([sleepDay]) =>
+        sleepDay && (
+          <>
+            <ScoreSection report={report} sleepDay={sleepDay} />
+            {sleepDay.night && <StagesCard night={sleepDay.night} />}
+            <DeferredContent>
+              {sleepDay.night && <StressSection report={report} night={sleepDay.night} />}
+              {sleepDay.naps.length > 0 && <NapsCard naps={sleepDay.naps} />}
+              <BalanceSection report={report} />
+              <TimingCard endDate={date} />
+            </DeferredContent>
+          </>
+        )
+      }
     </QueryView>
   );
 }
