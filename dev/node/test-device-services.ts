@@ -38,8 +38,6 @@ export function createTestDeviceServices({ databasePath, ...overrides }: TestDev
       firstWeekday: 1,
       uses24HourClock: true,
       usesPounds: false,
-      decimalSeparator: '.',
-      groupingSeparator: ',',
     },
     files: createNodeFileService(),
     shareSheet: createRecordingShareSheet(),

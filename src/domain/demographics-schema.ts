@@ -1,15 +1,8 @@
 import * as z from 'zod/mini';
 import { SEXES } from './records';
+import { normalizeTypedInteger } from './typed-integer';
 
 const MAX_AGE_YEARS = 120;
-
-/** Converts full-width digits, and drops spaces and grouping separators. */
-function normalizeYearText(text: string): string {
-  return text
-    .normalize('NFKC')
-    .replace(/\s/g, '')
-    .replace(/^(\d)[.,'’](\d{3})$/, '$1$2');
-}
 
 /** Parses the form's values into `Demographics`. A blank birth year becomes null. */
 export function createDemographicsSchema(currentYear: number) {
@@ -17,7 +10,7 @@ export function createDemographicsSchema(currentYear: number) {
   const yearText = z
     .string()
     .check(
-      z.overwrite(normalizeYearText),
+      z.overwrite(normalizeTypedInteger),
       z.regex(/^\d*$/, 'Birth year takes digits only, such as 1991.'),
       z.regex(/^(.{4})?$/, 'Birth year needs four digits, such as 1991.'),
     );

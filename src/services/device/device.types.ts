@@ -53,8 +53,6 @@ export interface LocaleSettings {
   firstWeekday: number;
   uses24HourClock: boolean;
   usesPounds: boolean;
-  decimalSeparator: string;
-  groupingSeparator: string;
 }
 
 export interface TemporaryFile {

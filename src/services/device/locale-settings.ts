@@ -8,7 +8,5 @@ export function readLocaleSettings(): LocaleSettings {
     firstWeekday: (calendar.firstWeekday ?? Weekday.MONDAY) - Weekday.SUNDAY,
     uses24HourClock: calendar.uses24hourClock ?? true,
     usesPounds: locale.measurementSystem === 'us',
-    decimalSeparator: locale.decimalSeparator ?? '.',
-    groupingSeparator: locale.digitGroupingSeparator ?? ',',
   };
 }
