@@ -33,7 +33,10 @@ export async function openConnectedApp(
   { settings, ...signInOptions }: OpenOptions & SignInOptions = {},
 ): Promise<void> {
   await openApp(page, { ...OWN_DATA_SETTINGS, ...settings });
+  const tabBar = await page.getByRole('tablist').elementHandle();
   await signIn(page.getByRole('button', { name: 'Connect', exact: true }), signInOptions);
+  // First Sync replaces the tabs, which would undo any navigation made before it.
+  await tabBar?.waitForElementState('hidden');
 }
 
 /** Scales text until the next page load, as the system text size does. 2 is 200%. */
