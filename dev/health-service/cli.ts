@@ -1,9 +1,10 @@
 import { parseArgs } from 'node:util';
-import { parseInteger, parseNow } from '@dev/node/cli-arguments';
+import { parseInteger, parseNow, parseSeed } from '@dev/node/cli-arguments';
 import { startHealthService } from './server';
 import { getWearerEndTime, loadWearerFile } from './wearer';
 
-const USAGE = 'Usage: npm run stand-in -- [WEARER] [--port N] [--now ISO] [--latency MS]';
+const USAGE =
+  'Usage: npm run stand-in -- [WEARER] [--port N] [--now ISO] [--latency MS] [--seed N]';
 const MAX_PORT = 65_535;
 const MAX_LATENCY_MS = 600_000;
 
@@ -14,6 +15,7 @@ async function runStandIn(): Promise<void> {
       port: { type: 'string', default: '0' },
       now: { type: 'string' },
       latency: { type: 'string', default: '0' },
+      seed: { type: 'string' },
       help: { type: 'boolean', short: 'h' },
     },
   });
@@ -29,6 +31,7 @@ async function runStandIn(): Promise<void> {
     wearer,
     port: parseInteger('--port', values.port, MAX_PORT),
     latencyMs: parseInteger('--latency', values.latency, MAX_LATENCY_MS),
+    seed: values.seed === undefined ? undefined : parseSeed(values.seed),
     now: () => fixedNow ?? Date.now(),
   });
   console.log(`Health service stand-in: ${service.url}`);

@@ -8,6 +8,10 @@ export function parseInteger(flag: string, text: string, max: number, min = 0): 
   return Number(text);
 }
 
+export function parseSeed(text: string): number {
+  return parseInteger('--seed', text, Number.MAX_SAFE_INTEGER);
+}
+
 /** A time without an offset is in `timeZone`, or else in the process's zone. */
 export function parseNow(text: string, timeZone?: string): Instant {
   const instant = toDate(text, { timeZone }).getTime();

@@ -1,12 +1,10 @@
-import { open } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 import { SEXES, type Sex } from '@/domain/records';
-import { writeExport } from '@/services/backup/export';
-import type { AppRuntime } from '@/services/runtime/app-runtime';
 import { isLoopbackUrl } from '@dev/health-service/http';
 import { startHealthService } from '@dev/health-service/server';
 import { getWearerEndTime, loadWearerFile } from '@dev/health-service/wearer';
 import { parseInteger, parseNow } from '@dev/node/cli-arguments';
+import { writeExportFile } from '@dev/node/export-file';
 import { runReplay } from './replay';
 
 const USAGE = `Usage: npm run replay -- (WEARER | --service URL) [--now ISO] [--zone IANA] [--days N]
@@ -21,15 +19,6 @@ function parseSex(text: string): Sex {
 
 function parseOptional<Value>(text: string | undefined, parse: (text: string) => Value) {
   return text === undefined ? undefined : parse(text);
-}
-
-async function writeExportFile(runtime: AppRuntime, filePath: string): Promise<void> {
-  const file = await open(filePath, 'w', 0o600);
-  try {
-    await writeExport(runtime, (text) => file.appendFile(text));
-  } finally {
-    await file.close();
-  }
 }
 
 async function runCli(): Promise<void> {

@@ -75,6 +75,19 @@ function describeOngoingNight({
   };
 }
 
+/** With any seed, each of the last days has scores and a workout for the benchmark to open. */
+function describeTenYears({ signInDate }: SignInContext): HistoryDescription {
+  const lastWeekStart = addDays(signInDate, -7);
+  const overrides: Partial<DayScenario> = {
+    ...STAGED_NIGHT,
+    workouts: [{ type: 'running', startHour: 10 }],
+  };
+  return {
+    firstDate: addDays(signInDate, -3652),
+    getOverrides: (date) => (date >= lastWeekStart ? overrides : {}),
+  };
+}
+
 export const GENERATED_LOGINS: GeneratedLogin[] = [
   {
     id: 'everyday',
@@ -107,6 +120,6 @@ export const GENERATED_LOGINS: GeneratedLogin[] = [
     id: 'ten-years',
     title: 'Ten years of wear',
     description: 'A long history, for benchmarks',
-    describeHistory: ({ signInDate }) => ({ firstDate: addDays(signInDate, -3652) }),
+    describeHistory: describeTenYears,
   },
 ];

@@ -17,7 +17,7 @@ export async function openApp(page: Page, settings: Partial<Settings>): Promise<
   await page.goto('/metadata.json');
   await page.evaluate(
     ([key, json]) => localStorage.setItem(key, json),
-    [SETTINGS_STORAGE_KEY, JSON.stringify(settings)],
+    [SETTINGS_STORAGE_KEY, JSON.stringify(settings)] as const,
   );
   await page.goto('/');
 }
