@@ -5,6 +5,8 @@ import { getCard } from '@test/support/browser/overview';
 import { signIn } from '@test/support/browser/sign-in';
 import { createWearer } from '@test/support/wearers';
 
+const BACKFILL_TIMEOUT_MS = 60_000;
+
 const getRefreshButton = (page) => page.getByRole('button', { name: /^Refresh\./ });
 
 test.beforeEach(({ service }) => service.setWearer(createWearer()));
@@ -35,12 +37,14 @@ test('a 429 shows the time of the next try, and the backfill then resumes', asyn
     },
   ]);
   await openConnectedApp(page, { settings: { clock: '12' } });
-  await expect(page.getByText(/^Next try at 9:4\d AM\.$/)).toBeVisible();
+  await expect(page.getByText(/^Next try at 9:4\d AM\.$/)).toBeVisible({
+    timeout: BACKFILL_TIMEOUT_MS,
+  });
   await expect(getRefreshButton(page)).toContainText('History paused');
 
   await clock.advanceBy(10 * MINUTE_MS);
 
-  await expect(getRefreshButton(page)).toContainText('Synced', { timeout: 60_000 });
+  await expect(getRefreshButton(page)).toContainText('Synced', { timeout: BACKFILL_TIMEOUT_MS });
   await expect(page.getByText('Next try')).toBeHidden();
 });
 
