@@ -26,18 +26,16 @@ export function TrendChart({ trend }: { trend: MetricTrend }) {
 
   return (
     <>
-      <View accessible>
-        {average ? (
+      {average && (
+        <View accessible>
           <Figure
             size="md"
             value={metric.formatValue(average.mean)}
             unit={`${unit} average`.trim()}
           />
-        ) : (
-          <Figure size="md" tone="muted" value="—" unit="no average" />
-        )}
-        {delta && <Delta {...delta} />}
-      </View>
+          {delta && <Delta {...delta} />}
+        </View>
+      )}
       <LineChart
         values={points.map((point) => point.value)}
         color={metric.color}

@@ -15,8 +15,7 @@ export function describeBaseline(reading: MetricReading): string {
   const { baseline, recentValues } = reading;
   if (!baseline) {
     const valueCount = recentValues.slice(0, -1).filter(isPresent).length;
-    const remainingDays = formatCount(MIN_BASELINE_VALUE_COUNT - valueCount, 'more day');
-    return `Your usual range appears after ${remainingDays}.`;
+    return `Your usual range needs ${MIN_BASELINE_VALUE_COUNT} earlier days and has ${valueCount}.`;
   }
   const position = reading.value === null ? null : reading.position;
   const subject = position ? `${POSITION_LABELS[position]} of` : 'Your usual is';

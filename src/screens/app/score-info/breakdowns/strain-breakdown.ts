@@ -1,11 +1,10 @@
 import { STRAIN_FORMULA, type StrainExplanation } from '@/domain/scores/strain-score';
 import { listZoneValues, ZONE_NAMES } from '@/domain/zones';
+import { ZONE_STYLES } from '@/lib/metrics/zone-text';
 import type { ScoreBreakdown } from './breakdown.types';
 import { formatExact, ROUNDING_NOTES, roundTotal } from './precision';
 
 const { weights, maximum, loadScale } = STRAIN_FORMULA;
-
-const ZONE_LABELS = { fatBurn: 'Fat burn', cardio: 'Cardio', peak: 'Peak' };
 
 const STEPS = {
   load: {
@@ -24,7 +23,7 @@ export function describeStrain(score: StrainExplanation | null): ScoreBreakdown 
   const total = roundTotal(score.unrounded, 1);
   const load = formatExact(score.load);
   const zoneRows = ZONE_NAMES.map((zone) => ({
-    label: ZONE_LABELS[zone],
+    label: ZONE_STYLES[zone].label,
     value: `${formatExact(score.zoneMin[zone])} min × ${weights[zone]} = ${formatExact(score.weightedMin[zone])}`,
   }));
   const loadSum = listZoneValues(score.weightedMin).map(formatExact).join(' + ');
