@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { countCodePoints } from '../text';
+import { countCodePoints, storedTextSchema } from '../text';
 
 export const RATINGS = [1, 2, 3, 4, 5] as const;
 
@@ -16,9 +16,10 @@ function limitLength(maxLength: number, error: string) {
 }
 
 /** The text of the new-tag input, which may be blank. */
-export const tagInputSchema = z
-  .string()
-  .check(z.trim(), limitLength(MAX_TAG_LENGTH, 'A tag can have at most 30 characters.'));
+export const tagInputSchema = storedTextSchema.check(
+  z.trim(),
+  limitLength(MAX_TAG_LENGTH, 'A tag can have at most 30 characters.'),
+);
 
 const tagSchema = tagInputSchema.check(z.minLength(1, 'A tag needs a name.'));
 
@@ -28,9 +29,9 @@ export const entryFieldsSchema = z.object({
   mood: defineRating('Choose your mood, from 1 to 5.'),
   energy: defineRating('Choose your energy, from 1 to 5.'),
   tags: z.array(tagSchema),
-  note: z
-    .string()
-    .check(limitLength(MAX_NOTE_LENGTH, 'The note can have at most 1,000 characters.')),
+  note: storedTextSchema.check(
+    limitLength(MAX_NOTE_LENGTH, 'The note can have at most 1,000 characters.'),
+  ),
 });
 
 /** `newTag` is a tag that was typed but not yet added. Saving adds it. */

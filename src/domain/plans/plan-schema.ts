@@ -1,13 +1,13 @@
 import * as z from 'zod/mini';
 import { MINUTES_PER_DAY } from '../dates';
 import { PLAN_METRICS, type Plan } from '../records';
-import { countCodePoints } from '../text';
+import { countCodePoints, storedTextSchema } from '../text';
 import { parseTarget } from './plan-target';
 
 export const MAX_TITLE_LENGTH = 60;
 
 const commonShape = {
-  title: z.string().check(
+  title: storedTextSchema.check(
     z.trim(),
     z.minLength(1, 'The plan needs a title.'),
     z.refine(

@@ -5,6 +5,7 @@ import { entryFieldsSchema } from '@/domain/journal/entry-schema';
 import { hasValidTarget, planFieldsShape } from '@/domain/plans/plan-schema';
 import { SEXES, SLEEP_LEVELS } from '@/domain/records';
 import { preferencesSchema } from '@/domain/settings';
+import { storedTextSchema } from '@/domain/text';
 
 export const FORMAT_NAME = 'dawnline-export';
 
@@ -28,7 +29,7 @@ const hasPlausibleLength = z.refine<{ startUtc: Instant; endUtc: Instant }>(
   ({ startUtc, endUtc }) => endUtc >= startUtc && endUtc - startUtc <= MAX_MINUTES * MINUTE_MS,
 );
 
-const idSchema = z.string().check(z.minLength(1), z.maxLength(1000));
+const idSchema = storedTextSchema.check(z.minLength(1), z.maxLength(1000));
 const dateSchema = z.iso.date().check(hasPlausibleYear);
 const instantSchema = z.pipe(
   z.iso.datetime({ offset: true }).check(hasPlausibleYear),
@@ -83,8 +84,8 @@ export const workoutSchema = z.pipe(
   z
     .object({
       ...sessionShape,
-      type: z.string(),
-      name: z.nullable(z.string()),
+      type: storedTextSchema,
+      name: z.nullable(storedTextSchema),
       offsetMin: offsetSchema,
       durationMin: minutesSchema,
       avgHr: bpmSchema,

@@ -12,6 +12,11 @@ describe('entryFieldsSchema', () => {
     expect(listInvalidFields({ note: '😴'.repeat(1000), tags: ['😴'.repeat(30)] })).toEqual([]);
   });
 
+  it('removes U+0000 and keeps the text after it', () => {
+    const entry = buildJournalEntry('2027-01-07', { note: 'Slept\0 well', tags: ['\0 sau\0na'] });
+    expect(entryFieldsSchema.parse(entry)).toMatchObject({ note: 'Slept well', tags: ['sauna'] });
+  });
+
   it.each([
     ['localDate', '2027-02-30'],
     ['mood', 0],

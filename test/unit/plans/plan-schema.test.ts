@@ -71,6 +71,11 @@ describe('planFormSchema', () => {
     expect(listErrors({ title: '🏃'.repeat(60) })).toEqual([]);
   });
 
+  it('removes U+0000 from the title and keeps the text after it', () => {
+    const values = { title: 'Long\0 walks', days: [1], active: true, goal: createInput('steps') };
+    expect(planFormSchema.parse(values).title).toBe('Long walks');
+  });
+
   it('reports every invalid field at once', () => {
     expect(
       listErrors({ title: ' ', days: [], goal: createInput('steps', { amount: '0' }) }),

@@ -24,8 +24,8 @@ export function useTagsField(knownTags: readonly string[]) {
   }
 
   function submitNewTag() {
-    const text = newTag.field.value;
-    if (!tagInputSchema.safeParse(text).success) return;
+    const text = tagInputSchema.safeParse(newTag.field.value).data;
+    if (text === undefined) return;
     selectTags(addTag(selectedTags, text, [...knownTags, ...retainedTags]));
     newTag.field.onChange('');
     setIsInputOpen(false);
