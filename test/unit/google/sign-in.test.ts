@@ -6,6 +6,7 @@ import {
   createHarness,
   createJsonResponse,
   createTokenResponse,
+  flushPromises,
   NOW,
   STORED_TOKENS,
 } from './support/harness';
@@ -117,6 +118,30 @@ describe('authorize', () => {
     ['an identity without an id', 'malformed', { handleApi: () => createJsonResponse({}) }],
   ])('%s rejects with %s', async (_, kind, options) => {
     await expect(startSignIn(options).result).rejects.toMatchObject({ kind });
+  });
+
+  const handleUnlinkedAccount = () => createErrorResponse(400, 'ACCOUNT_NOT_LINKED');
+
+  async function listRevokedTokens(handleApi) {
+    const { result, oauthRequests } = startSignIn({ handleApi });
+    await expect(result).rejects.toThrow();
+    await flushPromises();
+    return oauthRequests.filter(({ path }) => path === '/revoke').map(({ form }) => form.token);
+  }
+
+  test('revokes the grant of an account without a health profile', async () => {
+    expect(await listRevokedTokens(handleUnlinkedAccount)).toEqual(['refresh-2']);
+  });
+
+  test('keeps the grant when the identity request fails for another reason', async () => {
+    expect(await listRevokedTokens(() => createErrorResponse(503))).toEqual([]);
+  });
+
+  test('reports the missing health profile when the revocation fails', async () => {
+    const handleOAuth = ({ path }) =>
+      path === '/revoke' ? createErrorResponse(503) : createGrantHandler()();
+    const { result } = startSignIn({ handleApi: handleUnlinkedAccount, handleOAuth });
+    await expect(result).rejects.toMatchObject({ kind: 'accountNotLinked' });
   });
 });
 

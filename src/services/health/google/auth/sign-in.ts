@@ -45,7 +45,15 @@ export function createAuthorize(
     const grantedScopes = scopes.filter((scope) => grantedUrls.includes(SCOPE_URLS[scope]));
     if (grantedScopes.length === 0) throw new HealthError('forbidden', 'No scope was granted.');
 
-    const accountId = await fetchAccountId(apiClient, grant.tokens.accessToken);
-    return { tokens: grant.tokens, grantedScopes, accountId };
+    try {
+      const accountId = await fetchAccountId(apiClient, grant.tokens.accessToken);
+      return { tokens: grant.tokens, grantedScopes, accountId };
+    } catch (error) {
+      // Other errors can be transient, and revocation would also end an existing connection.
+      if (error instanceof HealthError && error.kind === 'accountNotLinked') {
+        oauthClient.revokeToken(grant.tokens.refreshToken).catch(() => undefined);
+      }
+      throw error;
+    }
   };
 }
