@@ -1,4 +1,5 @@
-import jStat from 'jstat';
+import { invIncBeta } from 'mathfn';
+import { computeMean, computeSampleSd } from '../statistics';
 
 /** Five metrics are tested at once, so 99% each keeps a tag's false-positive rate near 5%. */
 export const CONFIDENCE_PERCENT = 99;
@@ -10,7 +11,16 @@ export interface Interval {
 
 /** Returns null for a constant sample, whose variance is no estimate of the population's. */
 function estimateVariance(sample: number[]): number | null {
-  return sample.every((value) => value === sample[0]) ? null : jStat.variance(sample, true);
+  return sample.every((value) => value === sample[0]) ? null : computeSampleSd(sample) ** 2;
+}
+
+/**
+ * Returns the two-sided critical value of Student's t, from P(|T| > t) = I_x(df/2, 1/2)
+ * at x = df / (df + t²).
+ */
+export function computeCriticalValue(degreesOfFreedom: number): number {
+  const betaQuantile = invIncBeta(1 - CONFIDENCE_PERCENT / 100, degreesOfFreedom / 2, 0.5);
+  return Math.sqrt((degreesOfFreedom * (1 - betaQuantile)) / betaQuantile);
 }
 
 /**
@@ -30,8 +40,7 @@ export function computeWelchInterval(first: number[], second: number[]): Interva
     differenceVariance ** 2 /
     (firstMeanVariance ** 2 / (first.length - 1) + secondMeanVariance ** 2 / (second.length - 1));
 
-  const criticalValue = jStat.studentt.inv((1 + CONFIDENCE_PERCENT / 100) / 2, degreesOfFreedom);
-  const margin = criticalValue * Math.sqrt(differenceVariance);
-  const difference = jStat.mean(first) - jStat.mean(second);
+  const margin = computeCriticalValue(degreesOfFreedom) * Math.sqrt(differenceVariance);
+  const difference = computeMean(first) - computeMean(second);
   return { low: difference - margin, high: difference + margin };
 }

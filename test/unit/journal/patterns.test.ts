@@ -1,6 +1,6 @@
 import { getTrailingRange, listDates } from '@/domain/dates';
 import { computeTagPattern, listPatternTags } from '@/domain/journal/patterns';
-import { computeWelchInterval } from '@/domain/journal/welch-interval';
+import { computeCriticalValue, computeWelchInterval } from '@/domain/journal/welch-interval';
 import { measureFalsePositiveRate } from './false-positive-rate';
 
 const DATES = listDates(getTrailingRange('2027-01-06', 90));
@@ -21,6 +21,15 @@ function compareRestingHr(taggedValues, untaggedValues) {
     ({ metric }) => metric === 'restingHr',
   );
 }
+
+test.each([
+  [1, 63.657],
+  [4, 4.604],
+  [30, 2.75],
+  [1000, 2.581],
+])('the critical value at %d degrees of freedom is %d', (degreesOfFreedom, expectedValue) => {
+  expect(computeCriticalValue(degreesOfFreedom)).toBeCloseTo(expectedValue, 3);
+});
 
 test('the interval matches SciPy’s Welch interval at 99%', () => {
   expect(computeWelchInterval([71, 78, 69, 80, 74], [82, 85, 79, 88, 84, 81, 86])).toEqual({

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import jStat from 'jstat';
 import { addDays, DAY_MS } from '@/domain/dates';
+import { computeCriticalValue } from '@/domain/journal/welch-interval';
 import { computeMean, computeSampleSd, isPresent } from '@/domain/statistics';
 import { getDateInZone } from '@/domain/time-zones';
 import { createSampleAt, readRecords, scoreSample } from './score-sample';
@@ -115,7 +115,7 @@ test('on any date, HRV after alcohol is lower by more than a 99% interval', asyn
       ...sides.map((values) => computeSampleSd(values) / Math.sqrt(values.length)),
     );
     // Welch's degrees of freedom are at least those of the smaller side.
-    const margin = jStat.studentt.inv(0.995, minCount - 1) * standardError;
+    const margin = computeCriticalValue(minCount - 1) * standardError;
     expect(minCount).toBeGreaterThanOrEqual(8);
     expect(computeMean(sides[1]) - computeMean(sides[0])).toBeGreaterThan(margin);
   });
