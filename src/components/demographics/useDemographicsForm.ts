@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { useRuntime } from '@/contexts/runtime-context';
@@ -10,6 +9,7 @@ import {
 } from '@/domain/demographics-schema';
 import type { Demographics } from '@/domain/records';
 import { useUserProfile } from '@/hooks/useUserProfile';
+import { createFormResolver } from '@/lib/form-resolver';
 
 export type DemographicsForm = ReturnType<typeof useDemographicsForm>;
 
@@ -20,7 +20,7 @@ export function useDemographicsForm(onSaved: () => void) {
   const currentYear = getYear(useToday());
 
   const form = useForm<DemographicsFormValues, unknown, Demographics>({
-    resolver: zodResolver(createDemographicsSchema(currentYear)),
+    resolver: createFormResolver(createDemographicsSchema(currentYear)),
     values: { birthYear: String(profile?.birthYear ?? ''), sex: profile?.sex ?? null },
   });
   const { isDirty } = form.formState;

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useToday } from '@/contexts/TimeProvider';
 import { saveJournalEntries } from '@/db/journal.repository';
@@ -6,6 +5,7 @@ import { entryFormSchema, type EntryFormValues } from '@/domain/journal/entry-sc
 import { addTag } from '@/domain/journal/tags';
 import type { JournalEntry } from '@/domain/records';
 import { useSaveRecord } from '@/hooks/useSaveRecord';
+import { createFormResolver } from '@/lib/form-resolver';
 
 export interface EntryFormOptions {
   /** Null for a new entry. */
@@ -18,7 +18,7 @@ export function useEntryForm({ entry, knownTags, onDone }: EntryFormOptions) {
   const today = useToday();
 
   const form = useForm<EntryFormValues>({
-    resolver: zodResolver(entryFormSchema),
+    resolver: createFormResolver(entryFormSchema),
     mode: 'onChange',
     defaultValues: {
       localDate: entry?.localDate ?? today,

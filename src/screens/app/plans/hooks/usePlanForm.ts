@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { savePlans } from '@/db/plans.repository';
 import {
@@ -9,6 +8,7 @@ import {
 import { DEFAULT_TARGETS, toTargetInput } from '@/domain/plans/plan-target';
 import type { Plan } from '@/domain/records';
 import { useSaveRecord } from '@/hooks/useSaveRecord';
+import { createFormResolver } from '@/lib/form-resolver';
 
 const NEW_PLAN = {
   title: '',
@@ -27,7 +27,7 @@ export interface PlanFormOptions {
 export function usePlanForm({ plan, onDone }: PlanFormOptions) {
   const { title, days, active, metric, target } = plan ?? NEW_PLAN;
   const form = useForm<PlanFormValues, unknown, ParsedPlanForm>({
-    resolver: zodResolver(planFormSchema),
+    resolver: createFormResolver(planFormSchema),
     defaultValues: { title, days, active, goal: toTargetInput({ metric, target }) },
   });
   const { saveRecord, ...saveState } = useSaveRecord({
