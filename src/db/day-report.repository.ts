@@ -1,25 +1,37 @@
 import { BASELINE_DAY_COUNT } from '@/domain/baselines';
 import { listPermittedTypes } from '@/domain/connection';
-import { DATA_TYPES } from '@/domain/data-types';
+import { DATA_TYPES, type DataType } from '@/domain/data-types';
 import { expandRange, type LocalDate } from '@/domain/dates';
 import type { DayReport } from '@/domain/day-report.types';
 import { createEmptySummary } from '@/domain/scores/day-scores';
-import { readConnection } from './connection.repository';
+import { readConnection, readDevice } from './connection.repository';
 import { findLatestWeight } from './daily-metrics.repository';
 import type { Orm } from './database.types';
+import { readUnfinishedJobs } from './jobs.repository';
 import { listLoadingTypes } from './reads.repository';
-import { readDaySummaries, readScores } from './scores.repository';
+import { isScoreStale, readDaySummaries, readScores } from './scores.repository';
+
+/** Until the backfill has rescored a date that it stored, that date's scores are still loading. */
+async function listLoadingTypesOfDate(orm: Orm, date: LocalDate): Promise<DataType[]> {
+  const [pendingTypes, { backfill }, isStale] = await Promise.all([
+    listLoadingTypes(orm, { from: date, to: date }),
+    readUnfinishedJobs(orm),
+    isScoreStale(orm, date),
+  ]);
+  return backfill && isStale && date <= backfill.cursorDate ? DATA_TYPES : pendingTypes;
+}
 
 export async function readDayReport(orm: Orm, date: LocalDate): Promise<DayReport> {
   const dayRange = { from: date, to: date };
   const fullRange = expandRange(dayRange, BASELINE_DAY_COUNT, 0);
-  const [days, [dayScores], latestWeight, connection, loadingTypes, loadingBaselineTypes] =
+  const [days, [dayScores], latestWeight, connection, device, loadingTypes, loadingBaselineTypes] =
     await Promise.all([
       readDaySummaries(orm, fullRange),
       readScores(orm, dayRange),
       findLatestWeight(orm, date),
       readConnection(orm),
-      listLoadingTypes(orm, dayRange),
+      readDevice(orm),
+      listLoadingTypesOfDate(orm, date),
       listLoadingTypes(orm, fullRange),
     ]);
   const permittedTypes = connection ? listPermittedTypes(connection) : DATA_TYPES;
@@ -28,6 +40,7 @@ export async function readDayReport(orm: Orm, date: LocalDate): Promise<DayRepor
     baselineDays: days.slice(0, -1),
     scores: dayScores?.inputs ?? null,
     latestWeight,
+    mayHaveBand: connection !== null && (device !== null || !connection.scopes.includes('devices')),
     forbiddenTypes: DATA_TYPES.filter((type) => !permittedTypes.includes(type)),
     loadingTypes,
     loadingBaselineTypes,

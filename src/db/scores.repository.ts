@@ -72,6 +72,10 @@ export async function listStaleDates(orm: Orm, limit: number): Promise<LocalDate
   return rows.map((row) => row.localDate);
 }
 
+export async function isScoreStale(orm: Orm, date: LocalDate): Promise<boolean> {
+  return (await orm.$count(staleScores, eq(staleScores.localDate, date))) > 0;
+}
+
 export async function clearStaleDates(orm: Orm, range: DateRange): Promise<void> {
   await orm.delete(staleScores).where(isWithin(staleScores.localDate, range));
 }

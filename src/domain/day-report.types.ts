@@ -11,6 +11,8 @@ export interface DayReport {
   scores: ScoreResults | null;
   /** The last weigh-in on or before `day`. */
   latestWeight: DailyReading<'weightKg'> | null;
+  /** False without a connection, and for an account that is known to have no band. */
+  mayHaveBand: boolean;
   /** Types that the connection has no permission for. */
   forbiddenTypes: DataType[];
   /** Types that the backfill has yet to read for `day`. */

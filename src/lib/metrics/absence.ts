@@ -58,7 +58,7 @@ function describeScoreAbsence(absence: ScoreAbsence): Absence {
 function isAwaitingNight(report: DayReport, { isToday, isBeforeNoon }: DayTiming): boolean {
   const sleep = report.scores?.sleep;
   if (!isToday || (sleep && sleep.value !== null)) return false;
-  return sleep?.absence.reason === 'nightInProgress' || isBeforeNoon;
+  return sleep?.absence.reason === 'nightInProgress' || (isBeforeNoon && report.mayHaveBand);
 }
 
 export function describeAbsence(metric: Metric, report: DayReport, timing: DayTiming): Absence {
@@ -71,9 +71,11 @@ export function describeAbsence(metric: Metric, report: DayReport, timing: DayTi
   if (usesAny(report.forbiddenTypes)) return NEEDS_ACCESS;
   if (usesAny(['sleep']) && isAwaitingNight(report, timing)) return NIGHT_IN_PROGRESS;
 
-  const isBuildingBaseline = absence.kind === 'buildingBaseline';
-  const loadingTypes = isBuildingBaseline ? report.loadingBaselineTypes : report.loadingTypes;
-  return usesAny(loadingTypes) ? LOADING : absence;
+  const isLoading =
+    absence.kind === 'buildingBaseline'
+      ? report.loadingBaselineTypes.some((type) => type === 'hrvMs' || type === 'restingHr')
+      : usesAny(report.loadingTypes);
+  return isLoading ? LOADING : absence;
 }
 
 /** Says why a day has no records of `type`, for data that is not a metric. */
