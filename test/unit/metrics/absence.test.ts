@@ -1,6 +1,9 @@
 import { describeAbsence } from '@/lib/metrics/absence';
-import { METRIC_TABLES } from '@/lib/metrics/metric-table';
 
+const METRICS = {
+  sleepScore: { scoreKind: 'sleep', dataTypes: ['sleep'] },
+  readiness: { scoreKind: 'readiness', dataTypes: ['sleep', 'hrvMs', 'restingHr'] },
+};
 const THIS_MORNING = { isToday: true, isBeforeNoon: true };
 const NO_SLEEP = { value: null, absence: { reason: 'noData' } };
 const BUILDING_BASELINE = {
@@ -17,7 +20,7 @@ function getMessage(metricKey, reportOverrides, timing = THIS_MORNING) {
     loadingBaselineTypes: [],
     ...reportOverrides,
   };
-  return describeAbsence(METRIC_TABLES.kg[metricKey], report, timing).message;
+  return describeAbsence(METRICS[metricKey], report, timing).message;
 }
 
 describe('a day without any sleep', () => {
