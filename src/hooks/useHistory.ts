@@ -1,18 +1,8 @@
 import { useDataset } from '@/contexts/runtime-context';
 import { findFirstDataDate } from '@/db/daily-metrics.repository';
-import { readDaySummaries } from '@/db/scores.repository';
 import { readSleepDays } from '@/db/sleep.repository';
 import type { DateRange } from '@/domain/dates';
 import { useLiveQuery } from './useLiveQuery';
-
-/** One summary for every date of `range`, oldest first. */
-export function useDaySummaries(range: DateRange) {
-  return useLiveQuery({
-    key: ['daySummaries', range],
-    topics: ['history'],
-    read: (orm) => readDaySummaries(orm, range),
-  });
-}
 
 /** The night and naps of every date of `range`, oldest first. */
 export function useSleepDays(range: DateRange) {

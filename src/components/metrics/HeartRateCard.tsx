@@ -1,12 +1,11 @@
 import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
-import { CardHeader } from '@/components/CardHeader';
 import { LineChart } from '@/components/charts/LineChart';
 import { Figure } from '@/components/Figure';
 import { getHeartRateExtent } from '@/domain/heart-rate';
 import type { Absence } from '@/lib/metrics/absence';
-import { AbsenceNote } from './AbsenceNote';
+import { TitledAbsenceCard } from './TitledAbsenceCard';
 
 interface HeartRateCardProps {
   /** One element per minute. */
@@ -28,12 +27,7 @@ export function HeartRateCard({
 }: HeartRateCardProps) {
   const extent = getHeartRateExtent(readings);
   if (!extent) {
-    return (
-      <Card>
-        <CardHeader title="Heart rate" />
-        <AbsenceNote absence={absence} />
-      </Card>
-    );
+    return <TitledAbsenceCard title="Heart rate" absence={absence} />;
   }
 
   const formatExtreme = (bpm: number) =>

@@ -4,7 +4,7 @@ import { PLAN_METRICS, type Plan } from '../records';
 import { countCodePoints, storedTextSchema } from '../text';
 import { parseTarget } from './plan-target';
 
-export const MAX_TITLE_LENGTH = 60;
+const MAX_TITLE_LENGTH = 60;
 
 const commonShape = {
   title: storedTextSchema.check(

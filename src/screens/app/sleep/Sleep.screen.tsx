@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { CardSkeleton } from '@/components/CardSkeleton';
+import { AbsenceCard } from '@/components/metrics/AbsenceCard';
 import { QueryView } from '@/components/QueryView';
 import type { DayReport } from '@/domain/day-report.types';
 import type { Night } from '@/domain/sleep/night';
@@ -11,7 +12,6 @@ import { DayDetailPage } from '@/layouts/DayDetail.layout';
 import type { Absence } from '@/lib/metrics/absence';
 import { BalanceCard } from './components/BalanceCard';
 import { DeferredContent } from './components/DeferredContent';
-import { MissingScoreCard } from './components/MissingScoreCard';
 import { NapsCard } from './components/NapsCard';
 import { NightSummaryCard } from './components/NightSummaryCard';
 import { SleepStressCard } from './components/SleepStressCard';
@@ -29,7 +29,7 @@ function ScoreSection({ report, sleepDay }: { report: DayReport; sleepDay: Sleep
 
   if (score.value === null && !night) {
     const hasOnlyNaps = score.absence.kind === 'noData' && naps.length > 0;
-    return <MissingScoreCard reading={hasOnlyNaps ? { ...score, absence: NO_NIGHT } : score} />;
+    return <AbsenceCard reading={hasOnlyNaps ? { ...score, absence: NO_NIGHT } : score} />;
   }
   // A sync stores or deletes a night before it rescores the date.
   if (score.value === null || !night) return <CardSkeleton />;

@@ -1,4 +1,5 @@
 import { CardSkeleton } from '@/components/CardSkeleton';
+import { AbsenceCard } from '@/components/metrics/AbsenceCard';
 import { MetricTrendCard } from '@/components/metrics/MetricTrendCard';
 import { QueryView } from '@/components/QueryView';
 import type { DayReport } from '@/domain/day-report.types';
@@ -6,7 +7,6 @@ import { useMetricReader } from '@/hooks/useDayReport';
 import { useSleepDays } from '@/hooks/useHistory';
 import { DayDetailPage } from '@/layouts/DayDetail.layout';
 import { CoverageMeter } from './components/CoverageMeter';
-import { MissingScoreCard } from './components/MissingScoreCard';
 import { StressPhasesCard } from './components/StressPhasesCard';
 import { StressSummaryCard } from './components/StressSummaryCard';
 import { StressWindowCard } from './components/StressWindowCard';
@@ -20,11 +20,11 @@ function ScoreSection({ report }: { report: DayReport }) {
   const score = report.scores?.stress;
   const isCoverageLow = reading.absence.kind === 'insufficientHeartRate';
   return (
-    <MissingScoreCard reading={reading}>
+    <AbsenceCard reading={reading}>
       {isCoverageLow && score?.value === null && 'readingCount' in score.absence && (
         <CoverageMeter coverage={score.absence} />
       )}
-    </MissingScoreCard>
+    </AbsenceCard>
   );
 }
 

@@ -2,7 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { Card } from '@/components/Card';
 import { CardHeader } from '@/components/CardHeader';
 import { Figure } from '@/components/Figure';
-import { AbsenceNote } from '@/components/metrics/AbsenceNote';
+import { TitledAbsenceCard } from '@/components/metrics/TitledAbsenceCard';
 import { formatSpokenReading, type MetricReading } from '@/lib/metrics/metric-reading';
 
 interface HeartMetricCardProps extends PropsWithChildren {
@@ -15,12 +15,7 @@ interface HeartMetricCardProps extends PropsWithChildren {
 export function HeartMetricCard({ title, reading, spokenDetail, children }: HeartMetricCardProps) {
   const { icon, color, unit, formatValue } = reading.metric;
   if (reading.value === null) {
-    return (
-      <Card>
-        <CardHeader title={title} icon={icon} color={color} />
-        <AbsenceNote absence={reading.absence} />
-      </Card>
-    );
+    return <TitledAbsenceCard title={title} icon={icon} color={color} absence={reading.absence} />;
   }
 
   return (

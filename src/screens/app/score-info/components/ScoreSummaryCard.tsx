@@ -3,7 +3,7 @@ import { Card } from '@/components/Card';
 import { CardHeader } from '@/components/CardHeader';
 import { ContributionBar } from '@/components/charts/ContributionBar';
 import { Figure } from '@/components/Figure';
-import { AbsenceNote } from '@/components/metrics/AbsenceNote';
+import { TitledAbsenceCard } from '@/components/metrics/TitledAbsenceCard';
 import { StatRow } from '@/components/StatRow';
 import { formatSpokenReading, type MetricReading } from '@/lib/metrics/metric-reading';
 import type { ScoreBreakdown } from '../breakdowns/breakdown.types';
@@ -17,12 +17,7 @@ interface ScoreSummaryCardProps {
 export function ScoreSummaryCard({ reading, breakdown }: ScoreSummaryCardProps) {
   const { metric } = reading;
   if (reading.value === null) {
-    return (
-      <Card>
-        <CardHeader title={metric.fullLabel} />
-        <AbsenceNote absence={reading.absence} />
-      </Card>
-    );
+    return <TitledAbsenceCard title={metric.fullLabel} absence={reading.absence} />;
   }
 
   const { contributions, remark } = breakdown;

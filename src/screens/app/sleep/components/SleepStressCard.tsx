@@ -4,7 +4,7 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { CardHeader } from '@/components/CardHeader';
 import { Figure } from '@/components/Figure';
-import { AbsenceNote } from '@/components/metrics/AbsenceNote';
+import { TitledAbsenceCard } from '@/components/metrics/TitledAbsenceCard';
 import type { Night } from '@/domain/sleep/night';
 import type { StressCurve } from '@/domain/sleep/stress-curve';
 import { formatSpokenReading, type MetricReading } from '@/lib/metrics/metric-reading';
@@ -21,12 +21,7 @@ interface SleepStressCardProps {
 export function SleepStressCard({ reading, night, curve, onOpenDetails }: SleepStressCardProps) {
   const { metric } = reading;
   if (reading.value === null) {
-    return (
-      <Card>
-        <CardHeader title={metric.fullLabel} />
-        <AbsenceNote absence={reading.absence} />
-      </Card>
-    );
+    return <TitledAbsenceCard title={metric.fullLabel} absence={reading.absence} />;
   }
 
   return (
