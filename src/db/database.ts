@@ -4,14 +4,15 @@ import type { SqlDriver } from './driver.types';
 import { applyMigrations } from './migrate';
 import migrations from './migrations/migrations.json';
 import { initializeProfile } from './profile.repository';
+import { createReadWriteLock } from './read-write-lock';
 import { createTaskQueue } from './task-queue';
 import { getWrittenTopic, type Topic } from './topics';
 import { runInTransaction } from './transaction';
 
-function createOrm(driver: SqlDriver, onStatement?: (sql: string) => void): Orm {
+function createOrm(runQuery: SqlDriver['query'], onStatement?: (sql: string) => void): Orm {
   return drizzle(async (sql, parameters, method) => {
     onStatement?.(sql);
-    const rows = await driver.query(sql, parameters);
+    const rows = await runQuery(sql, parameters);
     // For `get`, Drizzle expects the first row, or undefined despite its type.
     return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
   });
@@ -21,10 +22,16 @@ function createDatabase(driver: SqlDriver): Database {
   const listeners = new Set<ChangeListener>();
   // One connection holds one transaction at a time.
   const { enqueue } = createTaskQueue();
+  // A native query spans several calls on a thread pool. While one is in flight, VACUUM fails and
+  // closing frees its statement, so both take the lock exclusively.
+  const { runShared, runExclusive } = createReadWriteLock();
+  const runQuery: SqlDriver['query'] = (sql, parameters) =>
+    runShared(() => driver.query(sql, parameters));
+  const enqueueExclusive = (task: () => Promise<void>) => enqueue(() => runExclusive(task));
 
   async function runWrite<Result>(work: (transaction: Orm) => Promise<Result>): Promise<Result> {
     const topics = new Set<Topic>();
-    const transaction = createOrm(driver, (sql) => {
+    const transaction = createOrm(runQuery, (sql) => {
       const topic = getWrittenTopic(sql);
       if (topic) topics.add(topic);
     });
@@ -37,14 +44,14 @@ function createDatabase(driver: SqlDriver): Database {
   }
 
   return {
-    reader: createOrm(driver),
+    reader: createOrm(runQuery),
     write: (work) => enqueue(() => runWrite(work)),
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    vacuum: () => enqueue(() => driver.execute('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)')),
-    close: () => enqueue(() => driver.close()),
+    vacuum: () => enqueueExclusive(() => driver.execute('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)')),
+    close: () => enqueueExclusive(() => driver.close()),
   };
 }
 
@@ -52,7 +59,7 @@ function createDatabase(driver: SqlDriver): Database {
 export async function openDatabase(driver: SqlDriver): Promise<Database> {
   try {
     await applyMigrations(driver, migrations);
-    await initializeProfile(createOrm(driver));
+    await initializeProfile(createOrm(driver.query));
     await driver.execute('PRAGMA journal_mode = WAL');
     return createDatabase(driver);
   } catch (error) {

@@ -1,3 +1,4 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { openDatabase } from '@/db/database';
 import { readHeartRateDays, storeHeartRateDays } from '@/db/heart-rate.repository';
 import { readProfile, updateProfile } from '@/db/profile.repository';
@@ -12,6 +13,41 @@ let database;
 
 beforeEach(async () => {
   database = await openDatabase(openLibsqlDriver());
+});
+
+/** Opens a database whose calls each span an event-loop turn, and counts those that overlap. */
+async function openOverlapCountingDatabase() {
+  const driver = openLibsqlDriver();
+  const counts = { running: 0, overlapping: 0 };
+  const trackCalls =
+    (method) =>
+    async (...args) => {
+      if (counts.running++ > 0) counts.overlapping++;
+      await yieldToEventLoop();
+      return method(...args).finally(() => counts.running--);
+    };
+  const trackedDatabase = await openDatabase({
+    query: trackCalls(driver.query),
+    execute: trackCalls(driver.execute),
+    close: trackCalls(driver.close),
+  });
+  return { ...trackedDatabase, counts };
+}
+
+it('runs no read during a vacuum', async () => {
+  const { reader, vacuum, counts } = await openOverlapCountingDatabase();
+
+  await Promise.all([readProfile(reader).then(() => readProfile(reader)), vacuum()]);
+
+  expect(counts.overlapping).toBe(0);
+});
+
+it('closes after the reads in flight', async () => {
+  const { reader, close, counts } = await openOverlapCountingDatabase();
+
+  await Promise.all([readProfile(reader), close()]);
+
+  expect(counts.overlapping).toBe(0);
 });
 
 describe('write', () => {
