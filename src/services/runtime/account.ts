@@ -63,9 +63,10 @@ export function createAccount(dependencies: AccountDependencies): Account {
   async function removeConnection(
     deleteRows: (orm: Orm) => Promise<void>,
   ): Promise<DisconnectResult> {
-    const tokens = await tokenStore.load();
+    // The Android keystore can fail to decrypt for good, which must not block the deletion.
+    const tokens = await tokenStore.load().catch(() => 'unreadable' as const);
     await tokenStore.clear();
-    const revocation = tryRevoke(tokens);
+    const revocation = tokens === 'unreadable' ? Promise.resolve(false) : tryRevoke(tokens);
     await database.write(deleteRows);
     return { revocation };
   }

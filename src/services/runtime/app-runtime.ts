@@ -1,6 +1,6 @@
 import { readConnection } from '@/db/connection.repository';
 import { openDatabase } from '@/db/database';
-import { updateProfile } from '@/db/profile.repository';
+import { readProfile, updateProfile } from '@/db/profile.repository';
 import { markAllScoresStale } from '@/db/scores.repository';
 import type { Demographics } from '@/domain/records';
 import type { AppServices } from '@/services/app-services.types';
@@ -41,6 +41,10 @@ export async function openAppRuntime(
   const tokenStore = createTokenStore(secrets);
   // The iOS keychain outlives an uninstall, so a fresh install can find leftover tokens.
   if (!(await readConnection(database.reader))) await tokenStore.clear();
+  // A connect or restore that is killed after its commit has not stored `hasOwnData`.
+  if (!settings.get().hasOwnData && (await readProfile(database.reader)).accountHash !== null) {
+    settings.update({ hasOwnData: true });
+  }
 
   const source = services.healthProvider.createSource(tokenStore);
   const isPaused = () => settings.get().sampleMode;

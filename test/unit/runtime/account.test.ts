@@ -46,6 +46,15 @@ describe('connect', () => {
     expect(await readTokens(app)).toBeNull();
   });
 
+  it('sets hasOwnData at launch when a kill left it unset beside a stored account', async () => {
+    const app = await openSyncedApp();
+    app.device.keyValues.clearAll();
+
+    await app.restart();
+
+    expect(app.runtime.settings.get().hasOwnData).toBe(true);
+  });
+
   it('asks nothing when the same account reconnects', async () => {
     const app = await openSyncedApp();
     const confirmReplace = jest.fn();
@@ -171,6 +180,16 @@ describe('delete all data', () => {
     expect(app.device.keyValues.getString('settings')).toBeUndefined();
     expect(await readTokens(app)).toBeNull();
     expect(app.runtime.account.isFirstSync.get()).toBe(false);
+  });
+
+  it('deletes every row and reports no revocation when the tokens cannot be read', async () => {
+    const app = await openSyncedApp();
+    jest.spyOn(app.device.secrets, 'getItem').mockRejectedValue(new Error('DecryptException'));
+
+    const { revocation } = await app.runtime.account.deleteAllData();
+
+    expect(await readAllRows(app)).toEqual(await readAllRows(await openApp()));
+    expect(await revocation).toBe(false);
   });
 
   it('clears the settings even when the temporary files cannot be deleted', async () => {
