@@ -23,6 +23,13 @@ function subscribeToRetryTime(sync: SyncRunner, clock: Clock): Unsubscribe {
   };
 }
 
+/** A read that was in flight while the app was suspended times out on resume, so it is repeated. */
+async function syncTodayWithRetry(sync: SyncRunner): Promise<void> {
+  const joinsEarlierRead = sync.activity.get().isReadingToday;
+  const problem = await sync.syncToday();
+  if (joinsEarlierRead && problem === 'offline') await sync.syncToday();
+}
+
 /** Syncs now, on each return to the app, at midnight, after a backoff and once back online. */
 export function startAutoSync(
   sync: SyncRunner,
@@ -32,7 +39,7 @@ export function startAutoSync(
 
   function syncNow(): void {
     syncedDate = getToday(clock);
-    void sync.syncToday();
+    void syncTodayWithRetry(sync);
     void sync.runLocalWork();
   }
 

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@/domain/dates';
 import { startAutoSync } from '@/services/sync/auto-sync';
 import { getInstant } from '@test/support/sync/fixed-history';
-import { openSyncedApp, TODAY, waitUntil } from '@test/support/sync/harness';
+import { openSyncedApp, TODAY, TODAY_REQUEST_COUNT, waitUntil } from '@test/support/sync/harness';
 
 const NEW_STEP_COUNT = 12_000;
 
@@ -25,6 +25,19 @@ it('syncs on a return to the app', async () => {
   const { app } = await launchApp();
 
   app.device.lifecycle.enterForeground();
+
+  expect(await hasSynced(app)).toBe(true);
+});
+
+it('repeats a read that timed out while the app was suspended', async () => {
+  const { app } = await launchApp();
+  app.service.holdResponses();
+  void app.sync.syncToday();
+  await waitUntil(() => app.service.countHeldResponses() === TODAY_REQUEST_COUNT);
+  app.service.setFaults([{ kind: 'offline', times: TODAY_REQUEST_COUNT }]);
+
+  app.device.lifecycle.enterForeground();
+  app.service.resumeResponses();
 
   expect(await hasSynced(app)).toBe(true);
 });
