@@ -34,7 +34,7 @@ export function Figure({ value, unit, size = 'sm', tone, className }: FigureProp
     <View className={classes.root({ className })}>
       <AppText
         allowFontScaling={false}
-        adjustsFontSizeToFit
+        // No `adjustsFontSizeToFit`: with a fixed line height, iOS can shrink the text to 4 points.
         numberOfLines={1}
         tone={tone}
         className={classes.value()}
