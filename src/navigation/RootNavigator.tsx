@@ -25,6 +25,12 @@ import { useAppPhase } from './useAppPhase';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
 
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // From iOS 26, the default back swipe starts anywhere and competes with scrubbing a chart.
+  fullScreenGestureEnabled: false,
+};
+
 export function RootNavigator() {
   const theme = useNavigationTheme();
   const phase = useAppPhase();
@@ -36,7 +42,7 @@ export function RootNavigator() {
 
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         {phase === 'onboarding' && (
           <>
             {!hasAcceptedDisclaimer && welcomeScreen}
