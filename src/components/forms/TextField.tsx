@@ -2,7 +2,6 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { useContext, type ComponentType, type ReactNode, type RefAttributes } from 'react';
 import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { tv } from 'tailwind-variants';
-import { withUniwind } from 'uniwind';
 import { usePalette } from '@/theme/PaletteProvider';
 import { SheetContext } from '../overlays/sheet-context';
 import { Field, type FieldProps } from './Field';
@@ -11,9 +10,7 @@ type InputProps = TextInputProps & RefAttributes<TextInput>;
 
 // A sheet avoids the keyboard only for its own input, which calls a focus API that only phones have.
 const SheetInput =
-  Platform.OS === 'web'
-    ? TextInput
-    : (withUniwind(BottomSheetTextInput) as ComponentType<InputProps>);
+  Platform.OS === 'web' ? TextInput : (BottomSheetTextInput as ComponentType<InputProps>);
 
 const getInputClasses = tv({
   base: 'min-h-13 rounded-2xl border-2 bg-default px-3.5 py-3 font-normal text-[1rem] text-foreground outline-0',
