@@ -3,7 +3,6 @@ import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { useFonts } from 'expo-font';
-import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { HeroUINativeProviderRaw } from 'heroui-native/provider-raw';
@@ -17,13 +16,11 @@ import { PaletteProvider, usePalette } from './PaletteProvider';
 const FONTS = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold };
 const HEROUI_CONFIG = { devInfo: { stylingPrinciples: false } };
 
-void SplashScreen.preventAutoHideAsync();
-
 interface ThemeProviderProps extends PropsWithChildren {
   appearance: Preferences['appearance'];
 }
 
-/** The root of the UI. Holds the splash screen until the fonts have loaded or failed to load. */
+/** The root of the UI. Renders `children` once the fonts have loaded or failed to load. */
 export function ThemeProvider({ appearance, children }: ThemeProviderProps) {
   const [areFontsLoaded, fontError] = useFonts(FONTS);
   const isReady = areFontsLoaded || fontError !== null;
@@ -31,10 +28,6 @@ export function ThemeProvider({ appearance, children }: ThemeProviderProps) {
   useLayoutEffect(() => {
     Uniwind.setTheme(appearance);
   }, [appearance]);
-
-  useEffect(() => {
-    if (isReady) SplashScreen.hide();
-  }, [isReady]);
 
   return (
     <GestureHandlerRootView>

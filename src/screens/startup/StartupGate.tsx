@@ -1,7 +1,10 @@
+import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState, type PropsWithChildren } from 'react';
 import { RuntimeContext } from '@/contexts/runtime-context';
 import type { AppRuntime } from '@/services/runtime/app-runtime';
 import { StartupFailureScreen } from './Failure.screen';
+
+void SplashScreen.preventAutoHideAsync();
 
 type Startup =
   | { status: 'opening' }
@@ -12,16 +15,18 @@ interface StartupGateProps extends PropsWithChildren {
   openRuntime: () => Promise<AppRuntime>;
 }
 
-/** Renders `children` once the database is open and migrated. */
+/** Holds the splash screen until the database is open and migrated, then renders `children`. */
 export function StartupGate({ openRuntime, children }: StartupGateProps) {
   const [startup, setStartup] = useState<Startup>({ status: 'opening' });
 
   useEffect(() => {
     if (startup.status !== 'opening') return;
-    openRuntime().then(
-      (runtime) => setStartup({ status: 'ready', runtime }),
-      (error: unknown) => setStartup({ status: 'failed', error }),
-    );
+    openRuntime()
+      .then(
+        (runtime) => setStartup({ status: 'ready', runtime }),
+        (error: unknown) => setStartup({ status: 'failed', error }),
+      )
+      .finally(SplashScreen.hide);
   }, [startup.status, openRuntime]);
 
   switch (startup.status) {
