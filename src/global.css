@@ -42,7 +42,8 @@
       --muted: #62626b;
       --surface: #ffffff;
       --overlay: #ffffff;
-      --default: #ececef;
+      /* Translucent, so that a control stands out on the page as much as on a card. */
+      --default: #0d0d3314;
       --default-foreground: #18181b;
       --field-background: #ececef;
       --segment: #ffffff;

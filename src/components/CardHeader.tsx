@@ -33,7 +33,7 @@ export function CardHeader({
         <View className="max-w-full flex-row items-center gap-2.5">
           {icon && <IconBadge icon={icon} color={color} />}
           <View className="shrink">
-            <AppText role="heading" variant={icon ? 'label' : 'title'}>
+            <AppText role="heading" aria-level={2} variant={icon ? 'label' : 'title'}>
               {title}
             </AppText>
             {typeof subtitle === 'string' ? (

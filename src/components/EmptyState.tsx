@@ -47,7 +47,12 @@ export function EmptyState({ icon, title, message, color, action }: EmptyStatePr
   return (
     <View className="grow items-center justify-center gap-2 px-4 py-10">
       <IconBadge icon={icon} color={color} size={72} />
-      <AppText role="heading" variant="headline" className="mt-3 max-w-full text-center">
+      <AppText
+        role="heading"
+        aria-level={2}
+        variant="headline"
+        className="mt-3 max-w-full text-center"
+      >
         {title}
       </AppText>
       <AppText tone="muted" className="text-center">

@@ -26,7 +26,7 @@ export function Tile({ title, icon, color, children, ...cardProps }: TileProps) 
     <Card className={isFullWidth ? 'w-full' : 'grow basis-[8.25rem]'} {...cardProps}>
       <View className="items-start gap-x-2.5 gap-y-1 xs:flex-row xs:flex-wrap xs:items-center">
         <IconBadge icon={icon} color={color} />
-        <AppText role="heading" variant="label" className="-mr-3 max-w-full">
+        <AppText role="heading" aria-level={2} variant="label" className="-mr-3 max-w-full">
           {title}
         </AppText>
       </View>

@@ -5,6 +5,8 @@ import { Pressable, View } from 'react-native';
 import { usePalette } from '@/theme/PaletteProvider';
 import { ListRowContent, type RowLabelProps } from './ListRowContent';
 
+const THUMB_TRAVEL = 16;
+
 interface ToggleProps extends RowLabelProps {
   value: boolean;
   onChange: (value: boolean) => void;
@@ -12,6 +14,13 @@ interface ToggleProps extends RowLabelProps {
 
 export function SwitchRow(props: ToggleProps) {
   const palette = usePalette();
+  // The default thumb animates `start`, which runs layout on every frame and does not move in a browser.
+  const thumbStyle = {
+    backgroundColor: palette.onAccent,
+    transform: [{ translateX: props.value ? THUMB_TRAVEL : 0 }],
+    transitionProperty: 'transform',
+    transitionDuration: '150ms',
+  };
   return (
     <ToggleRow role="switch" {...props}>
       <Switch
@@ -20,7 +29,9 @@ export function SwitchRow(props: ToggleProps) {
         tabIndex={-1}
         isSelected={props.value}
         isDisabled={props.isDisabled}
-      />
+      >
+        <Switch.Thumb isAnimatedStyleActive={false} style={thumbStyle} />
+      </Switch>
     </ToggleRow>
   );
 }

@@ -47,13 +47,13 @@ export function StepCard({ stepNumber, step }: StepCardProps) {
   return (
     <Card spokenLabel={formatSpokenStep({ stepNumber, step })} className="gap-2.5">
       <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <View className="max-w-full flex-row items-center gap-2.5">
+        <View className="max-w-full grow basis-[10rem] flex-row items-center gap-2.5">
           <View className="size-8.5 items-center justify-center rounded-full bg-default">
             <AppText variant="label" hasScaleLimit>
               {stepNumber}
             </AppText>
           </View>
-          <AppText role="heading" variant="label" className="shrink">
+          <AppText role="heading" aria-level={2} variant="label" className="shrink">
             {title}
           </AppText>
         </View>

@@ -45,6 +45,7 @@ export function Calendar(props: CalendarProps) {
         />
         <AppText
           role="heading"
+          aria-level={2}
           aria-live="polite"
           variant="label"
           hasScaleLimit

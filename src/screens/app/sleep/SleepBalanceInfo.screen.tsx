@@ -1,8 +1,8 @@
-import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { CardHeader } from '@/components/CardHeader';
 import { WellnessNote } from '@/components/explanation/WellnessNote';
 import { QueryView } from '@/components/QueryView';
+import { SectionLabel } from '@/components/SectionLabel';
 import { useSettings } from '@/contexts/runtime-context';
 import type { DayReport } from '@/domain/day-report.types';
 import { useSleepBalance } from '@/hooks/useSleepBalance';
@@ -36,9 +36,7 @@ function BalanceExplanation({ report }: { report: DayReport }) {
           <CalculationCards {...explainBalance(balance)} />
           {bedtime && (
             <>
-              <AppText role="heading" variant="title" className="px-4.5 pt-4">
-                Bedtime tonight
-              </AppText>
+              <SectionLabel>Bedtime tonight</SectionLabel>
               <CalculationCards {...explainBedtime(bedtime, clock)} />
             </>
           )}
