@@ -1,5 +1,5 @@
 import { useMemo, useState, type PropsWithChildren } from 'react';
-import { getEarlierDate, type LocalDate } from '@/domain/dates';
+import type { LocalDate } from '@/domain/dates';
 import { createRequiredContext } from '@/lib/required-context';
 import { useDataset } from './runtime-context';
 import { useToday } from './TimeProvider';
@@ -14,20 +14,19 @@ const [SelectedDateContext, useSelectedDate] =
   createRequiredContext<SelectedDate>('SelectedDateProvider');
 export { useSelectedDate };
 
-/** Holds the day that every screen shows. Selecting today follows it across midnight. */
+/** Holds the day that every screen shows. A new day or another dataset starts on today. */
 export function SelectedDateProvider({ children }: PropsWithChildren) {
   const today = useToday();
-  const datasetId = useDataset().id;
-  const [pastSelection, setPastSelection] = useState<{ datasetId: string; date: LocalDate }>();
+  const scopeKey = `${useDataset().id}/${today}`;
+  const [pastSelection, setPastSelection] = useState<{ scopeKey: string; date: LocalDate }>();
 
   const value = useMemo<SelectedDate>(
     () => ({
       today,
-      date:
-        pastSelection?.datasetId === datasetId ? getEarlierDate(pastSelection.date, today) : today,
-      selectDate: (date) => setPastSelection(date < today ? { datasetId, date } : undefined),
+      date: pastSelection?.scopeKey === scopeKey ? pastSelection.date : today,
+      selectDate: (date) => setPastSelection(date < today ? { scopeKey, date } : undefined),
     }),
-    [today, datasetId, pastSelection],
+    [today, scopeKey, pastSelection],
   );
   return <SelectedDateContext value={value}>{children}</SelectedDateContext>;
 }

@@ -15,7 +15,7 @@ export interface DayReport {
   mayHaveBand: boolean;
   /** Types that the connection has no permission for. */
   forbiddenTypes: DataType[];
-  /** Types that the backfill has yet to read for `day`. */
+  /** Types that have yet to be read or scored for `day`. */
   loadingTypes: DataType[];
   /** Types that the backfill has yet to read for `day` or `baselineDays`. */
   loadingBaselineTypes: DataType[];

@@ -24,18 +24,25 @@ export function refetchOnWrites(queryClient: QueryClient, dataset: Dataset): Uns
   const changedTopics = new Set<Topic>();
   let isRefetching = false;
 
+  function getFilters(topics: Topic[]): QueryFilters {
+    return {
+      queryKey: [dataset.id],
+      predicate: (query) => topics.some((topic) => query.meta?.topics.includes(topic)),
+    };
+  }
+
+  /** A screen that opens later must not flash a deleted or outdated value. */
+  function removeInactive(filters: QueryFilters): void {
+    queryClient.removeQueries({ ...filters, type: 'inactive' });
+  }
+
   // One round at a time, so that the writes of a backfill coalesce instead of starving the reads.
   async function refetchChanged(): Promise<void> {
     isRefetching = true;
     while (changedTopics.size > 0) {
-      const topics = [...changedTopics];
+      const filters = getFilters([...changedTopics]);
       changedTopics.clear();
-      const filters: QueryFilters = {
-        queryKey: [dataset.id],
-        predicate: (query) => topics.some((topic) => query.meta?.topics.includes(topic)),
-      };
-      // A screen that opens later must not flash a deleted or outdated value.
-      queryClient.removeQueries({ ...filters, type: 'inactive' });
+      removeInactive(filters);
       // Invalidation alone would keep a first fetch that started before the write.
       await queryClient.cancelQueries(filters);
       await queryClient.invalidateQueries(filters);
@@ -45,6 +52,7 @@ export function refetchOnWrites(queryClient: QueryClient, dataset: Dataset): Uns
 
   return dataset.database.subscribe((topics) => {
     topics.forEach((topic) => changedTopics.add(topic));
-    if (!isRefetching) void refetchChanged();
+    if (isRefetching) removeInactive(getFilters([...topics]));
+    else void refetchChanged();
   });
 }

@@ -20,6 +20,9 @@ const NIGHT_IN_PROGRESS: Absence = { kind: 'nightInProgress', message: 'Night in
 const LOADING: Absence = { kind: 'loading', message: 'Loading history' };
 const NEEDS_ACCESS: Absence = { kind: 'needsAccess', message: 'Needs your permission' };
 
+/** A band reports these only once the night has ended. */
+const OVERNIGHT_TYPES: DataType[] = ['sleep', 'hrvMs', 'restingHr'];
+
 const INPUT_LABELS: Record<ScoreInputName, string> = {
   hrvMs: 'HRV',
   restingHr: 'resting heart rate',
@@ -69,7 +72,7 @@ export function describeAbsence(metric: Metric, report: DayReport, timing: DayTi
 
   if (absence.kind === 'missingBirthYear' || absence.kind === 'underMinimumAge') return absence;
   if (usesAny(report.forbiddenTypes)) return NEEDS_ACCESS;
-  if (usesAny(['sleep']) && isAwaitingNight(report, timing)) return NIGHT_IN_PROGRESS;
+  if (usesAny(OVERNIGHT_TYPES) && isAwaitingNight(report, timing)) return NIGHT_IN_PROGRESS;
 
   const isLoading =
     absence.kind === 'buildingBaseline'

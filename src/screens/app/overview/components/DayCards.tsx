@@ -2,9 +2,12 @@ import { memo } from 'react';
 import { QueryView } from '@/components/QueryView';
 import { TileRow } from '@/components/Tile';
 import { useSelectedDate } from '@/contexts/SelectedDateProvider';
+import { DATA_TYPES } from '@/domain/data-types';
+import type { DayReport } from '@/domain/day-report.types';
 import { useDayReport, useMetricReader } from '@/hooks/useDayReport';
 import { useSleepDays } from '@/hooks/useHistory';
 import type { MetricKey } from '@/lib/metrics/metric-table';
+import { useIsFetchingDay } from '../hooks/useIsFetchingDay';
 import { DayCardsSkeleton } from './DayCardsSkeleton';
 import { FitnessAgeCard } from './FitnessAgeCard';
 import { MetricTile } from './MetricTile';
@@ -23,7 +26,10 @@ export const DayCards = memo(function DayCards() {
   const { date } = useSelectedDate();
   const reportQuery = useDayReport(date);
   const night = useSleepDays({ from: date, to: date }).data?.[0]?.night ?? null;
-  const readMetric = useMetricReader();
+  const readStoredMetric = useMetricReader();
+  const isFetchingDay = useIsFetchingDay(reportQuery.data);
+  const readMetric = (report: DayReport, key: MetricKey) =>
+    readStoredMetric(isFetchingDay ? { ...report, loadingTypes: DATA_TYPES } : report, key);
 
   return (
     <QueryView query={reportQuery} skeleton={<DayCardsSkeleton />}>
@@ -33,7 +39,7 @@ export const DayCards = memo(function DayCards() {
           <SleepCard
             reading={readMetric(report, 'sleepScore')}
             asleepMin={report.day.sleepMin}
-            night={night}
+            night={report.day.sleepScore === null ? null : night}
           />
           <FitnessAgeCard reading={readMetric(report, 'ageEstimate')} report={report} />
           {TILE_ROWS.map((keys) => (

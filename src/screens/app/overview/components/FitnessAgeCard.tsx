@@ -25,25 +25,48 @@ function hasRecentVo2max({ baselineDays, day }: DayReport): boolean {
 }
 
 /** Without an estimate it is hidden, unless the birth year is all that is missing. */
-export function FitnessAgeCard({ reading, report }: FitnessAgeCardProps) {
-  const navigation = useNavigation();
+export function FitnessAgeCard({ reading: { metric }, report }: FitnessAgeCardProps) {
   const today = useToday();
-  const { metric } = reading;
   const age = report.scores?.age;
 
-  if (!age) return null;
+  if (!age) {
+    // Until a new date has synced, the figure of the last synced date stays.
+    const latestDay = report.baselineDays.findLast((day) => day.ageEstimate !== null);
+    if (!latestDay?.ageEstimate) return null;
+    return (
+      <EstimateCard
+        metric={metric}
+        value={latestDay.ageEstimate}
+        weeklyDelta={latestDay.ageDeltaWeek}
+        note={`As of ${formatShortDate(latestDay.localDate, today)}`}
+      />
+    );
+  }
   if (age.value === null) {
     const needsBirthYearOnly = age.absence.reason === 'missingBirthYear' && hasRecentVo2max(report);
     return needsBirthYearOnly ? <BirthYearPrompt metric={metric} /> : null;
   }
 
-  const delta =
-    age.weeklyDelta === null ? null : describeDelta(metric, age.weeklyDelta, 'since last week');
-  const vo2maxNote =
+  const note =
     age.vo2maxDate === report.day.localDate
       ? null
       : `VO₂ max from ${formatShortDate(age.vo2maxDate, today)}`;
-  const spokenParts = [metric.formatSpoken(age.value), delta?.spokenText, vo2maxNote];
+  return (
+    <EstimateCard metric={metric} value={age.value} weeklyDelta={age.weeklyDelta} note={note} />
+  );
+}
+
+interface EstimateCardProps {
+  metric: Metric;
+  value: number;
+  weeklyDelta: number | null;
+  note: string | null;
+}
+
+function EstimateCard({ metric, value, weeklyDelta, note }: EstimateCardProps) {
+  const navigation = useNavigation();
+  const delta = weeklyDelta === null ? null : describeDelta(metric, weeklyDelta, 'since last week');
+  const spokenParts = [metric.formatSpoken(value), delta?.spokenText, note];
 
   return (
     <Card
@@ -59,12 +82,12 @@ export function FitnessAgeCard({ reading, report }: FitnessAgeCardProps) {
           subtitle={
             <>
               {delta && <Delta {...delta} />}
-              {vo2maxNote ? <Caption text={vo2maxNote} /> : null}
+              {note ? <Caption text={note} /> : null}
             </>
           }
         />
       </View>
-      <Figure value={metric.formatValue(age.value)} unit={metric.unit} />
+      <Figure value={metric.formatValue(value)} unit={metric.unit} />
     </Card>
   );
 }
