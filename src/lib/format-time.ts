@@ -31,10 +31,10 @@ export function formatTime(instant: Instant, offsetMin: number, clock: ClockForm
   return formatMinuteOfDay(getMinuteOfDay(instant, offsetMin), clock);
 }
 
-/** "7h 02m" or "36m" */
+/** "7h 02m" or "36 min" */
 export function formatDuration(totalMinutes: number): string {
   const { hours, minutes } = splitMinutes(totalMinutes);
-  return hours === 0 ? `${minutes}m` : `${hours}h ${padTwoDigits(minutes)}m`;
+  return hours === 0 ? `${minutes} min` : `${hours}h ${padTwoDigits(minutes)}m`;
 }
 
 /** "8h", for an axis whose ticks are whole hours. */

@@ -89,7 +89,7 @@ test('case 13: the age figure stays without a VO2 max today, with its date', asy
   await page.getByRole('tab', { name: 'Overview' }).click();
   await pressButton(page, /^Fitness age: \d/);
 
-  await expect(getCard(page, /^Fitness age: 29\.4 years, no change since last week/)).toBeVisible();
+  await expect(getCard(page, /^Fitness age: 29\.4 years, same as last week/)).toBeVisible();
   await expect(getCard(page, /^VO₂ max: 50\.0/)).toContainText('From 6 Jan');
 });
 

@@ -11,7 +11,7 @@ export function BackupSummary({ backup: { exportedAt, records } }: { backup: Bac
   const rows = [
     ['Exported', formatFullDate(getDateInZone(exportedAt, timeZone))],
     ['History', formatCount(records.dailyMetrics.length, 'day')],
-    ['Sleeps', formatNumber(records.sleepSessions.length)],
+    ['Nights and naps', formatNumber(records.sleepSessions.length)],
     ['Workouts', formatNumber(records.workouts.length)],
     ['Check-ins', formatNumber(records.journalEntries.length)],
     ['Plans', formatNumber(records.plans.length)],

@@ -1,5 +1,6 @@
 import { AppText } from '@/components/AppText';
 import { BaselineRange } from '@/components/charts/BaselineRange';
+import { formatNumber } from '@/lib/format-number';
 import { describeBaseline, getUsualBand } from '@/lib/metrics/baseline-text';
 import type { MetricReading } from '@/lib/metrics/metric-reading';
 
@@ -15,7 +16,8 @@ export function BaselineComparison({ reading }: { reading: MetricReading }) {
           band={getUsualBand(baseline, metric)}
           color={metric.color}
           summary={description}
-          formatValue={metric.formatValue}
+          // Rounded to 59, an edge of 58.7 would contradict a reading of 59 that is above it.
+          formatValue={(edge) => formatNumber(edge, 1)}
         />
       )}
       <AppText variant="caption" tone="muted">

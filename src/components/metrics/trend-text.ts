@@ -1,3 +1,4 @@
+import { getYear } from '@/domain/dates';
 import { isPresent } from '@/domain/statistics';
 import type { MetricTrend } from '@/hooks/useTrend';
 import { describeDelta, type DeltaDescription } from '@/lib/metrics/quantities';
@@ -8,16 +9,19 @@ export function describeTrendDelta({
   points,
 }: MetricTrend): DeltaDescription | null {
   if (delta === null) return null;
-  return describeDelta(metric, delta, `vs the ${points.length} days before`);
+  return describeDelta(metric, delta, `the ${points.length} days before`);
 }
 
 /** "Shaded: your usual range. 29 of 30 days recorded." */
-export function formatTrendCaption({ baseline, points, recordedDayCount }: MetricTrend): string {
+export function formatTrendCaption(trend: MetricTrend): string {
+  const { metric, range, baseline, points, recordedDayCount } = trend;
+  const spansNewYear = getYear(range.from) !== getYear(range.to);
   const hasPartialValue = points.some((point) => point.isPartial && point.value !== null);
   return [
     baseline && recordedDayCount > 0 && 'Shaded: your usual range.',
     `${recordedDayCount} of ${points.length} days recorded.`,
     hasPartialValue && 'Today joins the averages once it ends.',
+    metric.scoreKind === 'age' && spansNewYear && 'It steps up at New Year, with your age.',
   ]
     .filter(Boolean)
     .join(' ');

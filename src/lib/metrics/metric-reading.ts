@@ -50,7 +50,7 @@ export function readMetric(metric: Metric, report: DayReport, timing: DayTiming)
   return {
     ...reading,
     value,
-    delta: baseline && describeDelta(metric, value - baseline.mean, 'vs usual'),
+    delta: baseline && describeDelta(metric, value - baseline.mean, 'usual'),
     position: baseline && getBaselinePosition(value, baseline),
     isPartial: timing.isToday && metric.isRunningTotal === true,
   };

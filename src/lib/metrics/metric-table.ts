@@ -45,7 +45,7 @@ export interface Metric extends Quantity {
   readValue(day: DaySummary): number | null;
 }
 
-const MINUTES = defineQuantity('min', 'minutes');
+const MINUTES = defineQuantity('min', 'minutes', { spokenSingular: 'minute' });
 
 /** The table that drives Overview, Trends and the share card. */
 function defineMetrics(unitsWeight: Preferences['unitsWeight']) {
@@ -80,7 +80,7 @@ function defineMetrics(unitsWeight: Preferences['unitsWeight']) {
       detailRoute: 'Heart',
       dataTypes: ['hrvMs'],
       readValue: (day) => day.hrvMs,
-      ...defineQuantity('ms', 'milliseconds'),
+      ...defineQuantity('ms', 'milliseconds', { spokenSingular: 'millisecond' }),
     },
     restingHr: {
       label: 'Resting HR',
@@ -90,7 +90,7 @@ function defineMetrics(unitsWeight: Preferences['unitsWeight']) {
       detailRoute: 'Heart',
       dataTypes: ['restingHr'],
       readValue: (day) => day.restingHr,
-      ...defineQuantity('bpm', 'beats per minute'),
+      ...defineQuantity('bpm', 'beats per minute', { spokenSingular: 'beat per minute' }),
     },
     sleepMin: {
       label: 'Time asleep',
@@ -135,7 +135,7 @@ function defineMetrics(unitsWeight: Preferences['unitsWeight']) {
       dataTypes: ['steps'],
       isRunningTotal: true,
       readValue: (day) => day.steps,
-      ...defineQuantity('', 'steps'),
+      ...defineQuantity('', 'steps', { spokenSingular: 'step' }),
     },
     zoneMin: {
       label: 'Zone min',
@@ -178,7 +178,7 @@ function defineMetrics(unitsWeight: Preferences['unitsWeight']) {
       dataTypes: ['vo2max'],
       scoreKind: 'age',
       readValue: (day) => day.ageEstimate,
-      ...defineQuantity('yr', 'years', 1),
+      ...defineQuantity('yr', 'years', { decimals: 1 }),
     },
     vo2max: {
       label: 'VO₂ max',
@@ -188,7 +188,7 @@ function defineMetrics(unitsWeight: Preferences['unitsWeight']) {
       detailRoute: 'FitnessAge',
       dataTypes: ['vo2max'],
       readValue: (day) => day.vo2max,
-      ...defineQuantity('mL/kg/min', 'millilitres per kilogram per minute', 1),
+      ...defineQuantity('mL/kg/min', 'millilitres per kilogram per minute', { decimals: 1 }),
     },
   } satisfies Record<string, Metric>;
 }

@@ -21,19 +21,30 @@ export interface Quantity {
   formatSpoken(value: number): string;
 }
 
-export function defineQuantity(unit: string, spokenUnit: string, decimals = 0): Quantity {
+/** `spokenSingular` follows a value that reads exactly "1". */
+export function defineQuantity(
+  unit: string,
+  spokenUnit: string,
+  {
+    decimals = 0,
+    spokenSingular = spokenUnit,
+  }: { decimals?: number; spokenSingular?: string } = {},
+): Quantity {
   const formatValue = (value: number) => formatNumber(value, decimals);
   return {
     unit,
     decimals,
     formatValue,
     formatWithUnit: (value) => `${formatValue(value)} ${unit}`.trim(),
-    formatSpoken: (value) => `${formatValue(value)} ${spokenUnit}`.trim(),
+    formatSpoken(value) {
+      const text = formatValue(value);
+      return `${text} ${text === '1' ? spokenSingular : spokenUnit}`.trim();
+    },
   };
 }
 
 export function defineScale(upperLimit: number, decimals = 0): Quantity {
-  return { ...defineQuantity('', '', decimals), unit: `/ ${upperLimit}`, upperLimit };
+  return { ...defineQuantity('', '', { decimals }), unit: `/ ${upperLimit}`, upperLimit };
 }
 
 export const DURATION: Quantity = {
@@ -46,8 +57,8 @@ export const DURATION: Quantity = {
 };
 
 export const WEIGHTS: Record<Preferences['unitsWeight'], Quantity> = {
-  kg: defineQuantity('kg', 'kilograms', 1),
-  lb: defineQuantity('lb', 'pounds', 1),
+  kg: defineQuantity('kg', 'kilograms', { decimals: 1 }),
+  lb: defineQuantity('lb', 'pounds', { decimals: 1 }),
 };
 
 export function convertWeight(weightKg: number, unitsWeight: Preferences['unitsWeight']): number {
@@ -61,24 +72,25 @@ export interface DeltaDescription {
   spokenText: string;
 }
 
-/** `comparison` follows the amount, as in "8 vs usual" or "0.3 since last week". */
+/** "8 vs usual", "0.3 since last week" or "Same as usual". */
 export function describeDelta(
   quantity: Quantity,
   delta: number,
-  comparison: string,
+  reference: string,
+  preposition: 'vs' | 'since' = 'vs',
 ): DeltaDescription {
   const amount = roundHalfUp(Math.abs(delta), quantity.decimals);
   if (amount === 0) {
     return {
       direction: 'flat',
-      text: `No change ${comparison}`,
-      spokenText: `no change ${comparison}`,
+      text: `Same as ${reference}`,
+      spokenText: `same as ${reference}`,
     };
   }
   const direction = delta > 0 ? 'up' : 'down';
   return {
     direction,
-    text: `${quantity.formatValue(amount)} ${comparison}`,
-    spokenText: `${direction} ${quantity.formatSpoken(amount)} ${comparison}`,
+    text: `${quantity.formatValue(amount)} ${preposition} ${reference}`,
+    spokenText: `${direction} ${quantity.formatSpoken(amount)} ${preposition} ${reference}`,
   };
 }

@@ -49,7 +49,7 @@ function CurveSection({ report }: { report: DayReport }) {
 
 export function StressScreen() {
   return (
-    <DayDetailPage title="Stress" scoreKind="stress">
+    <DayDetailPage title="Sleep stress" scoreKind="stress">
       {(report) => (
         <>
           <ScoreSection report={report} />

@@ -24,7 +24,7 @@ export function listWeighIns(days: readonly DaySummary[], metric: Metric): Weigh
     .map((reading, index) => {
       const previous = readings[index - 1];
       const delta = previous
-        ? describeDelta(metric, reading.value - previous.value, 'vs the one before')
+        ? describeDelta(metric, reading.value - previous.value, 'the one before')
         : null;
       return { ...reading, delta };
     })

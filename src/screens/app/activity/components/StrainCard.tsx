@@ -40,11 +40,11 @@ export function StrainCard({ strain, totals }: StrainCardProps) {
             >{`Strain of ${STRAIN_FORMULA.maximum}`}</AppText>
           </ArcGauge>
         </View>
-        {delta && (
-          <Delta
-            direction={delta.direction}
-            text={isPartial ? `${delta.text} so far` : delta.text}
-          />
+        {delta && <Delta {...delta} />}
+        {isPartial && (
+          <AppText variant="caption" tone="muted">
+            so far today
+          </AppText>
         )}
       </View>
       <StatRow stats={stats} />

@@ -17,11 +17,13 @@ export function AgeSummaryCard({ age }: { age: AgeExplanation }) {
   const metric = useMetrics().ageEstimate;
   const { value, calendarAge, weeklyDelta } = age;
   const delta =
-    weeklyDelta === null ? NO_WEEKLY_DELTA : describeDelta(metric, weeklyDelta, 'since last week');
+    weeklyDelta === null
+      ? NO_WEEKLY_DELTA
+      : describeDelta(metric, weeklyDelta, 'last week', 'since');
   const stats = [
     { label: 'Your age this year', value: String(calendarAge) },
     {
-      label: value > calendarAge ? 'Years above it' : 'Years below it',
+      label: value > calendarAge ? 'Years older' : 'Years younger',
       value: metric.formatValue(Math.abs(value - calendarAge)),
     },
   ];

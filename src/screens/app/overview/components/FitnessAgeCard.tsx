@@ -65,7 +65,8 @@ interface EstimateCardProps {
 
 function EstimateCard({ metric, value, weeklyDelta, note }: EstimateCardProps) {
   const navigation = useNavigation();
-  const delta = weeklyDelta === null ? null : describeDelta(metric, weeklyDelta, 'since last week');
+  const delta =
+    weeklyDelta === null ? null : describeDelta(metric, weeklyDelta, 'last week', 'since');
   const spokenParts = [metric.formatSpoken(value), delta?.spokenText, note];
 
   return (

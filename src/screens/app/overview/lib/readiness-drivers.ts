@@ -25,7 +25,7 @@ function getVitalDriver(name: string, term: ZScoreTerm): Driver {
   };
 }
 
-/** A difference that rounds to zero reads "No change" on the input's own card. */
+/** A difference that rounds to zero reads "Same as usual" on the input's own card. */
 function isNotable({ difference, effect }: Driver): boolean {
   return Math.abs(effect) >= MIN_EFFECT_POINTS && roundHalfUp(Math.abs(difference)) > 0;
 }

@@ -70,10 +70,10 @@ function MeanColumns({ means, nightCounts }: { means: Sides<number>; nightCounts
           <AppText variant="caption" tone="muted">
             {label}
           </AppText>
-          <View className="flex-row flex-wrap items-baseline gap-x-2">
+          <View className="flex-row flex-wrap items-baseline gap-x-1">
             <AppText variant="title">{formatMean(means[side])}</AppText>
             <AppText variant="caption" tone="muted" className="shrink">
-              {formatCount(nightCounts[side], 'night')}
+              {`· ${formatCount(nightCounts[side], 'night')}`}
             </AppText>
           </View>
         </View>

@@ -43,6 +43,6 @@ export function describeMissingNights({ forbiddenTypes, loadingBaselineTypes }: 
 export function describeBedtime(bedtime: SuggestedBedtime, clock: ClockFormat): string {
   const wake = `your usual ${formatMinuteOfDay(bedtime.usualWake, clock)} wake-up`;
   if (bedtime.isLimited) return `A step toward your goal before ${wake}.`;
-  if (bedtime.catchUpMin < 1) return `Time for your goal before ${wake}.`;
-  return `Time for your goal and ${formatSpokenDuration(bedtime.catchUpMin)} more before ${wake}.`;
+  if (bedtime.catchUpMin < 1) return `Leaves time for your goal before ${wake}.`;
+  return `Leaves time for your goal, plus ${formatSpokenDuration(bedtime.catchUpMin)} to catch up, before ${wake}.`;
 }
