@@ -36,7 +36,7 @@ interface OlderHistoryCardProps {
 
 /** Offers to load history beyond the first sync, and shows the progress of any backfill. */
 export function OlderHistoryCard({ neededFromDate }: OlderHistoryCardProps) {
-  const { state, isPaused, isPending, isError, loadHistory, stopLoading } =
+  const { state, isPaused, isPending, pendingCommand, isError, loadHistory, stopLoading } =
     useOlderHistory(neededFromDate);
   if (!state) return null;
 
@@ -47,6 +47,7 @@ export function OlderHistoryCard({ neededFromDate }: OlderHistoryCardProps) {
       variant="secondary"
       label="Stop"
       isDisabled={isPending}
+      isBusy={pendingCommand === 'stop'}
       onPress={stopLoading}
     />
   );
@@ -68,6 +69,7 @@ export function OlderHistoryCard({ neededFromDate }: OlderHistoryCardProps) {
               {...EXTENT_BUTTONS[extent]}
               isCompact
               isDisabled={isPending}
+              isBusy={pendingCommand === extent}
               onPress={() => loadHistory(extent)}
               className="max-w-full grow"
             />

@@ -49,6 +49,7 @@ function describeProgress(backfill: SyncJob): HistoryProgress {
 export function describeOlderHistory(
   { connection, coverage, jobs }: HistoryStatus,
   today: LocalDate,
+  isSample = false,
 ): HistoryProgress | HistoryOffer | null {
   const { historyStartDate, hasWholeHistory } = coverage;
   if (historyStartDate === null) return null;
@@ -57,7 +58,8 @@ export function describeOlderHistory(
     return { kind: 'idle', message: 'Your whole history is on this phone.', extents: [] };
   }
 
-  const start = `This phone has your history from ${formatShortDate(historyStartDate, today)}.`;
+  const subject = isSample ? 'The sample is loaded' : 'This phone has your history';
+  const start = `${subject} from ${formatShortDate(historyStartDate, today)}.`;
   if (!connection || connection.status === 'expired' || connection.status === 'revoked') {
     return { kind: 'idle', message: `${start} Connect to load earlier days.`, extents: [] };
   }

@@ -1,7 +1,6 @@
 import { Controller } from 'react-hook-form';
 import { View } from 'react-native';
 import { AppButton } from '@/components/AppButton';
-import { ChipGroup } from '@/components/ChipGroup';
 import { DeleteButton } from '@/components/forms/DeleteButton';
 import { Field } from '@/components/forms/Field';
 import { FieldError } from '@/components/forms/FieldError';
@@ -10,21 +9,15 @@ import { TextField } from '@/components/forms/TextField';
 import { ListGroup } from '@/components/ListGroup';
 import { SheetBody } from '@/components/overlays/SheetBody';
 import { SwitchRow } from '@/components/ToggleRows';
-import { useLocale } from '@/contexts/runtime-context';
 import { deletePlan } from '@/db/plans.repository';
 import { usePlanForm, type PlanFormOptions } from '../hooks/usePlanForm';
-import { getWeekdayName, listWeekdays } from '../plan-text';
 import { TargetFields } from './TargetFields';
+import { WeekdayPicker } from './WeekdayPicker';
 
 export function PlanForm({ plan, onDone }: PlanFormOptions) {
   const { form, savePlan, isSaving, hasSaveFailed } = usePlanForm({ plan, onDone });
   const { control, formState } = form;
   const { errors } = formState;
-  const dayOptions = listWeekdays(useLocale().firstWeekday).map((weekday) => ({
-    value: weekday,
-    label: getWeekdayName(weekday).slice(0, 3),
-    spokenLabel: getWeekdayName(weekday),
-  }));
 
   const footer = (
     <>
@@ -67,12 +60,7 @@ export function PlanForm({ plan, onDone }: PlanFormOptions) {
         name="days"
         render={({ field }) => (
           <Field label="Days" error={errors.days?.message}>
-            <ChipGroup
-              label="Days"
-              options={dayOptions}
-              values={field.value}
-              onChange={(days) => field.onChange(days.sort())}
-            />
+            <WeekdayPicker value={field.value} onChange={field.onChange} />
           </Field>
         )}
       />
@@ -86,7 +74,7 @@ export function PlanForm({ plan, onDone }: PlanFormOptions) {
                 render={({ field }) => (
                   <SwitchRow
                     title="Pause this plan"
-                    description="It stays in your list, without its week."
+                    description="It stays in your list, but isn’t tracked."
                     value={!field.value}
                     onChange={(isPaused) => field.onChange(!isPaused)}
                   />
