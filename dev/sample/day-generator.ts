@@ -8,6 +8,7 @@ import { generateSleep, type NightOffsets } from './sleep-generator';
 /** Differences from the person's usual values. */
 const NIGHT_EFFECTS = {
   ordinary: { hrvMs: 0, restingHr: 0, sleepingHr: 0 },
+  restful: { hrvMs: 5, restingHr: -1.5, sleepingHr: -1 },
   bad: { hrvMs: -7, restingHr: 2, sleepingHr: 5 },
   alcohol: { hrvMs: -11, restingHr: 3, sleepingHr: 7 },
 };
@@ -19,8 +20,9 @@ export interface GeneratedDay extends BandDay {
   exertions: HeartRateBlock[];
 }
 
-function getNightEffect({ isAfterAlcohol, isBadNight }: DayScenario) {
+function getNightEffect({ isAfterAlcohol, isBadNight, isRestfulNight }: DayScenario) {
   if (isAfterAlcohol) return NIGHT_EFFECTS.alcohol;
+  if (isRestfulNight) return NIGHT_EFFECTS.restful;
   return isBadNight ? NIGHT_EFFECTS.bad : NIGHT_EFFECTS.ordinary;
 }
 
@@ -30,7 +32,8 @@ function generateMeasurements(seed: number, scenario: DayScenario) {
   const random = createRandom(seed, date, 'measurements');
   const fitness =
     getDrift(`${seed}/season`, date, 120) + 0.25 * getDrift(`${seed}/month`, date, 20);
-  const recovery = random.drawNormal(getDrift(`${seed}/recovery`, date, 6), 0.7);
+  const drawnRecovery = random.drawNormal(getDrift(`${seed}/recovery`, date, 6), 0.7);
+  const recovery = scenario.isRestfulNight ? 0 : drawnRecovery;
   const effect = getNightEffect(scenario);
   const baseHr = random.drawNormal(55.5 - fitness - recovery, 0.7);
   return {
@@ -38,7 +41,7 @@ function generateMeasurements(seed: number, scenario: DayScenario) {
     restingHr: Math.round(baseHr + effect.restingHr),
     sleepingHr: random.drawNormal(baseHr - 1 + effect.sleepingHr, 0.9),
     awakeHr: baseHr + 18,
-    vo2max: roundHalfUp(random.drawNormal(41.3 + 0.9 * fitness, 0.03), 1),
+    vo2max: roundHalfUp(random.drawNormal(41.3 + 0.9 * fitness + scenario.vo2maxGain, 0.03), 1),
     weightKg: roundHalfUp(random.drawNormal(72 - 1.2 * fitness, 0.2), 1),
   };
 }

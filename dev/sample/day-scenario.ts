@@ -20,6 +20,9 @@ export interface DayScenario {
   /** Alcohol on the evening before. */
   isAfterAlcohol: boolean;
   isBadNight: boolean;
+  isRestfulNight: boolean;
+  /** Added to VO2 max by recent training. */
+  vo2maxGain: number;
   hasNap: boolean;
   hasWeighIn: boolean;
   /** No zone minutes outside workouts. */
@@ -80,6 +83,8 @@ export function generateScenario(seed: number, date: LocalDate): DayScenario {
     wakeHour: random.drawNormal(isWeekend ? 7.8 : 6.85, 0.25),
     isAfterAlcohol,
     isBadNight,
+    isRestfulNight: false,
+    vo2maxGain: 0,
     hasNap: random.drawBoolean(isWeekend || isBadNight ? 0.25 : 0.02),
     hasWeighIn: random.drawBoolean(0.7),
     isSedentary: false,

@@ -67,7 +67,7 @@ function writeExertion(curve: Curve, { start, bpm }: HeartRateBlock, awakeHr: nu
 function writeSleep(curve: Curve, session: SleepSession, sleepingHr: number): void {
   for (const { start, level, seconds } of session.stages) {
     // Heart rate keeps falling over the first hours of a session.
-    const earlyExcess = 3.5 * Math.exp(-(start - session.startUtc) / MINUTE_MS / 120);
+    const earlyExcess = 5 * Math.exp(-(start - session.startUtc) / MINUTE_MS / 120);
     const bpm = sleepingHr + earlyExcess + STAGE_OFFSET_BPM[level];
     writeSpan(curve, { start, minuteCount: seconds / 60, noise: 1.3 }, () => bpm);
   }

@@ -1,4 +1,12 @@
-import { addDays, DAY_MS, getYear, MINUTE_MS, toLocalDate, type LocalDate } from '@/domain/dates';
+import {
+  addDays,
+  DAY_MS,
+  getDaysBetween,
+  getYear,
+  MINUTE_MS,
+  toLocalDate,
+  type LocalDate,
+} from '@/domain/dates';
 import { getDateInZone, getZoneOffsetMin } from '@/domain/time-zones';
 import type { SampleData } from '@/services/app-services.types';
 import type { Clock } from '@/services/device/device.types';
@@ -20,13 +28,17 @@ const EARLIEST_HOUR = 9;
 /** Every UTC offset is a multiple of this, so the local date is constant within one interval. */
 const OFFSET_STEP_MS = 15 * MINUTE_MS;
 
-/** Gives every card of Overview a value. */
+/** A training block before today, so that fitness age has a weekly change. */
+const TRAINING = { dayCount: 28, dailyVo2maxGain: 0.035 };
+
+/** Gives every card of Overview a value, and readiness a reason. */
 const TODAY_OVERRIDES: Partial<DayScenario> = {
   ...STAGED_NIGHT,
   bedtimeHour: -1.05,
   wakeHour: 6.9,
   isAfterAlcohol: false,
   isBadNight: false,
+  isRestfulNight: true,
   hasNap: false,
   hasWeighIn: true,
   workouts: [{ type: 'running', startHour: 7.45 }],
@@ -62,9 +74,11 @@ export function createSampleData(deviceClock: Clock): SampleData {
     firstDate: addDays(today, 1 - HISTORY_DAY_COUNT),
     getOffsetMin: () => offsetMin,
     getOverrides(date: LocalDate) {
+      const trainedDayCount = Math.max(0, TRAINING.dayCount - getDaysBetween(date, today));
+      const vo2maxGain = trainedDayCount * TRAINING.dailyVo2maxGain;
       // Later dates become today when the app stays open past midnight.
-      if (date >= today) return TODAY_OVERRIDES;
-      return date >= lastWeekStart ? STAGED_NIGHT : {};
+      if (date >= today) return { ...TODAY_OVERRIDES, vo2maxGain };
+      return date >= lastWeekStart ? { ...STAGED_NIGHT, vo2maxGain } : { vo2maxGain };
     },
   });
 

@@ -10,7 +10,7 @@ const JOURNAL_DAY_COUNT = 90;
 /** These tags have no effect on the generated nights. */
 const UNRELATED_TAGS = [
   { tag: 'caffeine late', probability: 0.18 },
-  { tag: 'reading', probability: 0.2 },
+  { tag: 'Reading', probability: 0.2 },
 ];
 
 /** Too few dates for a comparison, so that Patterns also shows that state. */
