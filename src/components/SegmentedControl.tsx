@@ -1,5 +1,5 @@
 import { Pressable, View } from 'react-native';
-import { tv } from 'tailwind-variants';
+import { cn, tv } from 'tailwind-variants';
 import { AppText } from './AppText';
 import type { ChoiceValue, SingleChoiceProps } from './choice.types';
 
@@ -38,7 +38,8 @@ export function SegmentedControl<Value extends ChoiceValue>({
             aria-label={option.spokenLabel}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            className="grow rounded-3xl py-1 active:opacity-60"
+            // Unlike CSS, Yoga stretches a content-sized row whose children can grow.
+            className={cn('rounded-3xl py-1 active:opacity-60', !isCompact && 'grow')}
           >
             <View className={getThumbClasses({ isSelected, isCompact })}>
               <AppText variant="control" hasScaleLimit tone={isSelected ? 'default' : 'muted'}>
