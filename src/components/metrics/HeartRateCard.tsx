@@ -1,3 +1,4 @@
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
@@ -27,7 +28,9 @@ export function HeartRateCard({
 }: HeartRateCardProps) {
   const extent = getHeartRateExtent(readings);
   if (!extent) {
-    return <TitledAbsenceCard title="Heart rate" absence={absence} />;
+    return (
+      <TitledAbsenceCard title="Heart rate" icon={HeartPulse} color="heart" absence={absence} />
+    );
   }
 
   const formatExtreme = (bpm: number) =>

@@ -48,7 +48,7 @@ export function listWorkoutStats({ avgHr, zoneMin, calories }: Workout): Stat[] 
 export function formatSpokenWorkout(workout: Workout, clock: ClockFormat): string {
   const { startUtc, offsetMin, durationMin, avgHr, zoneMin, calories } = workout;
   const facts = [
-    formatSpokenDuration(durationMin),
+    durationMin < 1 ? 'under 1 minute' : formatSpokenDuration(durationMin),
     avgHr === null ? null : `average heart rate ${formatNumber(avgHr)}`,
     zoneMin && `${formatSpokenDuration(sumZoneMinutes(zoneMin))} in zones`,
     calories === null ? null : `${formatNumber(calories)} kilocalories`,

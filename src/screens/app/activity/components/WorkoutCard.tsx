@@ -14,11 +14,12 @@ import {
 export function WorkoutCard({ workout, onPress }: { workout: Workout; onPress?: () => void }) {
   const { clock } = useSettings();
   const startTime = formatTime(workout.startUtc, workout.offsetMin, clock);
+  const duration = workout.durationMin < 1 ? 'Under 1 min' : formatDuration(workout.durationMin);
   return (
     <Card spokenLabel={formatSpokenWorkout(workout, clock)} onPress={onPress}>
       <CardHeader
         title={getWorkoutTitle(workout)}
-        subtitle={`${startTime} · ${formatDuration(workout.durationMin)}`}
+        subtitle={`${startTime} · ${duration}`}
         icon={getWorkoutIcon(workout)}
         color="strain"
         hasChevron={onPress !== undefined}
