@@ -30,8 +30,22 @@ function isNotable({ difference, effect }: Driver): boolean {
   return Math.abs(effect) >= MIN_EFFECT_POINTS && roundHalfUp(Math.abs(difference)) > 0;
 }
 
-function formatClause({ name, difference }: Driver): string {
-  return `${name} is ${difference > 0 ? 'up' : 'down'}`;
+function getDirection({ difference }: Driver): string {
+  return difference > 0 ? 'up' : 'down';
+}
+
+function formatClause(driver: Driver): string {
+  return `${driver.name} is ${getDirection(driver)}`;
+}
+
+function formatPair(first: Driver, second: Driver): string {
+  const isSameDirection = getDirection(first) === getDirection(second);
+  if (Math.sign(first.effect) !== Math.sign(second.effect)) {
+    return `${formatClause(first)}, but ${formatClause(second)}${isSameDirection ? ' too' : ''}`;
+  }
+  return isSameDirection
+    ? `${first.name} and ${second.name} are ${getDirection(first)}`
+    : `${formatClause(first)} and ${formatClause(second)}`;
 }
 
 /** Names the one or two inputs that moved readiness most: "HRV is up, but sleep score is down." */
@@ -50,9 +64,6 @@ export function describeReadinessDrivers(
     .sort((left, right) => Math.abs(right.effect) - Math.abs(left.effect));
   if (!first) return 'HRV and resting heart rate are steady.';
 
-  const opening = formatClause(first).replace(/^./, (letter) => letter.toUpperCase());
-  if (!second) return `${opening}.`;
-  const conjunction = Math.sign(first.effect) === Math.sign(second.effect) ? ' and' : ', but';
-  const suffix = Math.sign(first.difference) === Math.sign(second.difference) ? ' too' : '';
-  return `${opening}${conjunction} ${formatClause(second)}${suffix}.`;
+  const clauses = second ? formatPair(first, second) : formatClause(first);
+  return `${clauses.replace(/^./, (letter) => letter.toUpperCase())}.`;
 }

@@ -5,6 +5,7 @@ export interface Contribution {
   label: string;
   color: ColorName;
   value: number;
+  text: string;
 }
 
 /** A score's explanation as text. Without a score it has only `steps`, which describe the method. */

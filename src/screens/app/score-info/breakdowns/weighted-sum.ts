@@ -1,6 +1,7 @@
 import type { ExplanationRow, ExplanationStep } from '@/components/explanation/explanation.types';
 import type { WeightedTerm } from '@/domain/scores/weighted-term';
-import { computeSum } from '@/domain/statistics';
+import { computeSum, roundHalfUp } from '@/domain/statistics';
+import { formatNumber } from '@/lib/format-number';
 import type { ColorName } from '@/theme/palette';
 import type { ScoreBreakdown } from './breakdown.types';
 import {
@@ -46,14 +47,22 @@ export function describeWeightedSum(
 ): ScoreBreakdown {
   const total = roundTotal(unrounded, 0);
   const storedPoints = descriptions.map(({ term }) => term.points);
-  const decimals = findOperandDecimals(storedPoints, (...values) => computeSum(values), total);
+  const sumPoints = (...values: number[]) => computeSum(values);
+  const decimals = findOperandDecimals(storedPoints, sumPoints, total);
+  // The summary has to add up only to the whole score.
+  const summaryDecimals = findOperandDecimals(storedPoints, sumPoints, roundTo(unrounded, 0));
   const terms = descriptions.map((description) => ({
     ...description,
     points: roundTo(description.term.points, decimals),
   }));
   return {
     steps: terms.map((term) => describeTerm(term, term.points)),
-    contributions: terms.map(({ label, color, points }) => ({ label, color, value: points.value })),
+    contributions: terms.map(({ label, color, term }) => ({
+      label,
+      color,
+      value: roundHalfUp(term.points, summaryDecimals),
+      text: formatNumber(term.points, summaryDecimals),
+    })),
     total: {
       formula: `${terms.map(({ points }) => points.text).join(' + ')} = ${total.text}`,
       note: ROUNDING_NOTES.integer,

@@ -7,7 +7,6 @@ import { TitledAbsenceCard } from '@/components/metrics/TitledAbsenceCard';
 import { StatRow } from '@/components/StatRow';
 import { formatSpokenReading, type MetricReading } from '@/lib/metrics/metric-reading';
 import type { ScoreBreakdown } from '../breakdowns/breakdown.types';
-import { formatExact } from '../breakdowns/precision';
 
 interface ScoreSummaryCardProps {
   reading: MetricReading;
@@ -21,7 +20,7 @@ export function ScoreSummaryCard({ reading, breakdown }: ScoreSummaryCardProps) 
   }
 
   const { contributions, remark } = breakdown;
-  const stats = contributions?.map(({ label, value }) => ({ label, value: formatExact(value) }));
+  const stats = contributions?.map(({ label, text }) => ({ label, value: text }));
   const spokenPoints = stats?.map(({ label, value }) => `${label} gives ${value} points.`) ?? [];
   const spokenLabel = [formatSpokenReading(reading), ...spokenPoints, remark].join(' ').trim();
   return (
