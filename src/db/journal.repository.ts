@@ -36,34 +36,43 @@ export async function readJournalPage(
 
 /** Lists every stored spelling of every tag, the most recently saved first. */
 export async function listUsedTags(orm: Orm): Promise<string[]> {
+  // Many entries have the same tags, so grouping first leaves few lists to parse.
+  const tagLists = orm
+    .select({ tags: journalEntries.tags, savedAt: max(journalEntries.updatedAt).as('savedAt') })
+    .from(journalEntries)
+    .groupBy(journalEntries.tags)
+    .as('tagLists');
   const tag = sql<string>`tag.value`;
   const rows = await orm
     .select({ tag })
-    .from(journalEntries)
-    .crossJoin(sql`json_each(${journalEntries.tags}) as tag`)
+    .from(tagLists)
+    .crossJoin(sql`json_each(${tagLists.tags}) as tag`)
     .groupBy(tag)
-    .orderBy(desc(max(journalEntries.updatedAt)), tag);
+    .orderBy(desc(max(tagLists.savedAt)), tag);
   return rows.map((row) => row.tag);
 }
 
 /** Returns one row per entry, newest first. A night is stored under the date on which it ends. */
 export function readCheckInNights(orm: Orm): Promise<CheckInNight[]> {
   const nextDate = sql`date(${journalEntries.localDate}, '+1 day')`;
-  return orm
-    .select({
-      localDate: journalEntries.localDate,
-      tags: journalEntries.tags,
-      sleepScore: scores.sleepScore,
-      stress: scores.stress,
-      hrvMs: dailyMetrics.hrvMs,
-      restingHr: dailyMetrics.restingHr,
-      readiness: scores.readiness,
-    })
-    .from(journalEntries)
-    .leftJoin(scores, eq(scores.localDate, nextDate))
-    .leftJoin(dailyMetrics, eq(dailyMetrics.localDate, nextDate))
-    .orderBy(desc(journalEntries.localDate))
-    .all();
+  return (
+    orm
+      .select({
+        localDate: journalEntries.localDate,
+        tags: journalEntries.tags,
+        sleepScore: sql<number | null>`${scores.sleepScore}`,
+        stress: sql<number | null>`${scores.stress}`,
+        hrvMs: dailyMetrics.hrvMs,
+        restingHr: dailyMetrics.restingHr,
+        readiness: sql<number | null>`${scores.readiness}`,
+      })
+      .from(journalEntries)
+      // Left to itself, SQLite prefers the primary key to the covering index.
+      .leftJoin(sql`${scores} indexed by scores_of_nights`, eq(scores.localDate, nextDate))
+      .leftJoin(dailyMetrics, eq(dailyMetrics.localDate, nextDate))
+      .orderBy(desc(journalEntries.localDate))
+      .all()
+  );
 }
 
 export function saveJournalEntries(orm: Orm, entries: readonly JournalEntry[]): Promise<void> {

@@ -33,6 +33,7 @@ CREATE TABLE `scores` (
 );
 --> statement-breakpoint
 CREATE INDEX `scores_by_provisional` ON `scores` (`isProvisional`);--> statement-breakpoint
+CREATE INDEX `scores_of_nights` ON `scores` (`localDate`,`sleepScore`,`stress`,`readiness`);--> statement-breakpoint
 CREATE TABLE `sleep_sessions` (
 	`id` text PRIMARY KEY NOT NULL,
 	`localDate` text NOT NULL,
@@ -144,6 +145,7 @@ CREATE TABLE `journal_entries` (
 );
 --> statement-breakpoint
 CREATE INDEX `journal_entries_by_date` ON `journal_entries` (`localDate`,`createdAt`,`id`);--> statement-breakpoint
+CREATE INDEX `journal_entries_by_tags` ON `journal_entries` (`tags`,`updatedAt`);--> statement-breakpoint
 CREATE TABLE `plans` (
 	`id` text PRIMARY KEY NOT NULL,
 	`title` text NOT NULL,

@@ -91,7 +91,11 @@ export const scores = sqliteTable(
     methodVersion: integer().notNull(),
     inputs: defineJson<ScoreResults>().notNull(),
   },
-  (table) => [index('scores_by_provisional').on(table.isProvisional)],
+  (table) => [
+    index('scores_by_provisional').on(table.isProvisional),
+    // Covers a read of all dates, which would otherwise load the `inputs` of each row.
+    index('scores_of_nights').on(table.localDate, table.sleepScore, table.stress, table.readiness),
+  ],
 );
 
 /** Dates whose inputs changed. Written with the change, so that rescoring survives a kill. */

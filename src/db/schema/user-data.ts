@@ -29,7 +29,10 @@ export const journalEntries = sqliteTable(
     note: text().notNull(),
     ...editColumns,
   },
-  (table) => [index('journal_entries_by_date').on(table.localDate, table.createdAt, table.id)],
+  (table) => [
+    index('journal_entries_by_date').on(table.localDate, table.createdAt, table.id),
+    index('journal_entries_by_tags').on(table.tags, table.updatedAt),
+  ],
 );
 
 export const plans = sqliteTable('plans', {
