@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { tv, type VariantProps } from 'tailwind-variants';
 
@@ -65,7 +66,13 @@ const getTextClasses = tv({
 
 type AppTextProps = TextProps & VariantProps<typeof getTextClasses>;
 
-export function AppText({ variant, tone, hasScaleLimit, className, ...textProps }: AppTextProps) {
+export const AppText = memo(function AppText({
+  variant,
+  tone,
+  hasScaleLimit,
+  className,
+  ...textProps
+}: AppTextProps) {
   return (
     <Text
       maxFontSizeMultiplier={hasScaleLimit ? LIMITED_FONT_SCALE : MAX_FONT_SCALE}
@@ -73,4 +80,4 @@ export function AppText({ variant, tone, hasScaleLimit, className, ...textProps 
       {...textProps}
     />
   );
-}
+});

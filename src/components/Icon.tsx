@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import type { ColorName } from '@/theme/palette';
 import { usePalette } from '@/theme/PaletteProvider';
 
@@ -10,7 +11,12 @@ interface IconProps {
 }
 
 /** Decorative: the text or control that holds the icon carries the accessible name. */
-export function Icon({ icon: Glyph, color = 'foreground', size = 20, strokeWidth = 2 }: IconProps) {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  color = 'foreground',
+  size = 20,
+  strokeWidth = 2,
+}: IconProps) {
   const palette = usePalette();
   return (
     <Glyph
@@ -21,4 +27,4 @@ export function Icon({ icon: Glyph, color = 'foreground', size = 20, strokeWidth
       style={{ flexShrink: 0 }}
     />
   );
-}
+});

@@ -9,6 +9,9 @@ declare module '@tanstack/react-query' {
   }
 }
 
+/** Separates the refetches during a burst of writes, which leaves the JS thread to the sync. */
+const BURST_DELAY_MS = 150;
+
 /** Every query reads SQLite, so none depends on the network, and only a write makes one stale. */
 export function createQueryClient(): QueryClient {
   return new QueryClient({
@@ -46,6 +49,8 @@ export function refetchOnWrites(queryClient: QueryClient, dataset: Dataset): Uns
       // Invalidation alone would keep a first fetch that started before the write.
       await queryClient.cancelQueries(filters);
       await queryClient.invalidateQueries(filters);
+      if (changedTopics.size > 0)
+        await new Promise((resolve) => setTimeout(resolve, BURST_DELAY_MS));
     }
     isRefetching = false;
   }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { LineChart } from '@/components/charts/LineChart';
@@ -13,7 +14,7 @@ import { formatNumber } from '@/lib/format-number';
 import { describeTrendDelta, formatSpokenTrend, formatTrendCaption } from './trend-text';
 
 /** The content of a trend card: the average, its change, the line and what they rest on. */
-export function TrendChart({ trend }: { trend: MetricTrend }) {
+export const TrendChart = memo(function TrendChart({ trend }: { trend: MetricTrend }) {
   const today = useToday();
   const { metric, range, points, average, baseline } = trend;
   const delta = describeTrendDelta(trend);
@@ -54,4 +55,4 @@ export function TrendChart({ trend }: { trend: MetricTrend }) {
       </AppText>
     </>
   );
-}
+});

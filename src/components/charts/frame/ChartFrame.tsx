@@ -31,7 +31,7 @@ export function ChartFrame({
   getSelection,
   renderPlot,
 }: ChartFrameProps) {
-  const [frameSize, frameProps] = useMeasuredSize();
+  const [frameSize, frameProps] = useMeasuredSize({ tracksHeight: false });
   const [{ width, height: lineHeight }, labelRowProps] = useMeasuredSize();
   const rowCount = Math.max(gridLabels.length - 1, laneLabels.length);
   const size = { width, height: Math.max(height, rowCount * lineHeight) };

@@ -4,20 +4,24 @@ import type { Size } from '../chart.types';
 
 /**
  * Returns a view's size and the props to spread on that view. The first measurement is taken
- * before paint, so a drawing appears in the same frame as its card.
+ * before paint, so a drawing appears in the same frame as its card. Without `tracksHeight`,
+ * `height` stays 0 and a change of height renders nothing.
  */
-export function useMeasuredSize() {
+export function useMeasuredSize({ tracksHeight = true } = {}) {
   const ref = useRef<View>(null);
   const [width, setWidth] = useState(0);
   const [height, setHeight] = useState(0);
 
-  const updateSize = useCallback((size: Size) => {
-    // A covered screen reports zero. Keeping the last size avoids a redraw on return.
-    if (size.width > 0) {
-      setWidth(Math.round(size.width));
-      setHeight(Math.round(size.height));
-    }
-  }, []);
+  const updateSize = useCallback(
+    (size: Size) => {
+      // A covered screen reports zero. Keeping the last size avoids a redraw on return.
+      if (size.width > 0) {
+        setWidth(Math.round(size.width));
+        if (tracksHeight) setHeight(Math.round(size.height));
+      }
+    },
+    [tracksHeight],
+  );
 
   useLayoutEffect(() => {
     const view = ref.current;

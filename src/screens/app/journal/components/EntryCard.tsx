@@ -1,5 +1,4 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { memo } from 'react';
 import { View } from 'react-native';
 import { cn } from 'tailwind-variants';
 import { AppText } from '@/components/AppText';
@@ -9,6 +8,7 @@ import { Pill } from '@/components/Pill';
 import type { LocalDate } from '@/domain/dates';
 import { RATINGS } from '@/domain/journal/entry-schema';
 import type { JournalEntry } from '@/domain/records';
+import { memoizeByValue } from '@/lib/memoize-component';
 import { getTagOption } from '@/lib/tag-options';
 import { describeEntry, formatEntryDate } from '../entry-text';
 
@@ -20,7 +20,11 @@ interface EntryCardProps {
   onPress: (entry: JournalEntry) => void;
 }
 
-export const EntryCard = memo(function EntryCard({ entry, today, onPress }: EntryCardProps) {
+export const EntryCard = memoizeByValue(function EntryCard({
+  entry,
+  today,
+  onPress,
+}: EntryCardProps) {
   const note = entry.note.trim();
   return (
     <Card spokenLabel={describeEntry(entry, today)} onPress={() => onPress(entry)}>

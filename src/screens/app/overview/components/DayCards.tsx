@@ -4,6 +4,7 @@ import { TileRow } from '@/components/Tile';
 import { useSelectedDate } from '@/contexts/SelectedDateProvider';
 import { DATA_TYPES } from '@/domain/data-types';
 import type { DayReport } from '@/domain/day-report.types';
+import type { Night } from '@/domain/sleep/night';
 import { useDayReport, useMetricReader } from '@/hooks/useDayReport';
 import { useSleepDays } from '@/hooks/useHistory';
 import type { MetricKey } from '@/lib/metrics/metric-table';
@@ -21,37 +22,48 @@ const TILE_ROWS: MetricKey[][] = [
   ['zoneMin', 'stress'],
 ];
 
-/** The ten cards of the selected day. Memoized, because the screen renders on pull to refresh. */
-export const DayCards = memo(function DayCards() {
-  const { date } = useSelectedDate();
-  const reportQuery = useDayReport(date);
-  const night = useSleepDays({ from: date, to: date }).data?.[0]?.night ?? null;
+interface ReportCardsProps {
+  report: DayReport;
+  night: Night | null;
+}
+
+/** Memoized, because the previous report stays on screen while another day loads. */
+const ReportCards = memo(function ReportCards({ report, night }: ReportCardsProps) {
   const readStoredMetric = useMetricReader();
-  const isFetchingDay = useIsFetchingDay(reportQuery.data);
-  const readMetric = (report: DayReport, key: MetricKey) =>
+  const isFetchingDay = useIsFetchingDay(report);
+  const readMetric = (key: MetricKey) =>
     readStoredMetric(isFetchingDay ? { ...report, loadingTypes: DATA_TYPES } : report, key);
 
   return (
-    <QueryView query={reportQuery} skeleton={<DayCardsSkeleton />}>
-      {(report) => (
-        <>
-          <ReadinessHero reading={readMetric(report, 'readiness')} report={report} />
-          <SleepCard
-            reading={readMetric(report, 'sleepScore')}
-            asleepMin={report.day.sleepMin}
-            night={report.day.sleepScore === null ? null : night}
-          />
-          <FitnessAgeCard reading={readMetric(report, 'ageEstimate')} report={report} />
-          {TILE_ROWS.map((keys) => (
-            <TileRow key={keys.join()}>
-              {keys.map((key) => (
-                <MetricTile key={key} reading={readMetric(report, key)} />
-              ))}
-            </TileRow>
+    <>
+      <ReadinessHero reading={readMetric('readiness')} report={report} />
+      <SleepCard
+        reading={readMetric('sleepScore')}
+        asleepMin={report.day.sleepMin}
+        night={report.day.sleepScore === null ? null : night}
+      />
+      <FitnessAgeCard reading={readMetric('ageEstimate')} report={report} />
+      {TILE_ROWS.map((keys) => (
+        <TileRow key={keys.join()}>
+          {keys.map((key) => (
+            <MetricTile key={key} reading={readMetric(key)} />
           ))}
-          <WeightCard reading={readMetric(report, 'weight')} latestWeight={report.latestWeight} />
-        </>
-      )}
-    </QueryView>
+        </TileRow>
+      ))}
+      <WeightCard reading={readMetric('weight')} latestWeight={report.latestWeight} />
+    </>
   );
 });
+
+/** The ten cards of the selected day. */
+export function DayCards() {
+  const { date } = useSelectedDate();
+  const reportQuery = useDayReport(date);
+  const night = useSleepDays({ from: date, to: date }).data?.[0]?.night ?? null;
+
+  return (
+    <QueryView query={reportQuery} skeleton={<DayCardsSkeleton />}>
+      {(report) => <ReportCards report={report} night={night} />}
+    </QueryView>
+  );
+}

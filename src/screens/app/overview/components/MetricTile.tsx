@@ -1,10 +1,15 @@
 import { Tile } from '@/components/Tile';
+import { memoizeByValue } from '@/lib/memoize-component';
 import type { MetricReading } from '@/lib/metrics/metric-reading';
 import { useMetricCardProps } from '../hooks/useMetricCardProps';
 import { MetricSpark } from './MetricSpark';
 import { ReadingSummary } from './ReadingSummary';
 
-export function MetricTile({ reading }: { reading: MetricReading }) {
+export const MetricTile = memoizeByValue(function MetricTile({
+  reading,
+}: {
+  reading: MetricReading;
+}) {
   const { label, icon, color } = reading.metric;
   const cardProps = useMetricCardProps(reading);
   return (
@@ -13,4 +18,4 @@ export function MetricTile({ reading }: { reading: MetricReading }) {
       <MetricSpark reading={reading} className="mt-auto" />
     </Tile>
   );
-}
+});

@@ -12,7 +12,7 @@ interface CardPreviewProps {
 
 /** Keeps its size without `content`, so that the chips below stay under the finger. */
 export function CardPreview({ content, emptyMessage }: CardPreviewProps) {
-  const [{ width }, viewProps] = useMeasuredSize();
+  const [{ width }, viewProps] = useMeasuredSize({ tracksHeight: false });
   return (
     <View
       {...viewProps}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { AppButton } from '@/components/AppButton';
 import { Card } from '@/components/Card';
 import { CardHeader } from '@/components/CardHeader';
@@ -17,7 +17,10 @@ interface WeeklyAveragesCardProps {
   today: LocalDate;
 }
 
-export function WeeklyAveragesCard({ trend: { metric, weeks }, today }: WeeklyAveragesCardProps) {
+export const WeeklyAveragesCard = memo(function WeeklyAveragesCard({
+  trend: { metric, weeks },
+  today,
+}: WeeklyAveragesCardProps) {
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleWeeks = isExpanded ? weeks : weeks.slice(0, COLLAPSED_WEEK_COUNT);
   const { min, max } = metric.upperLimit
@@ -51,4 +54,4 @@ export function WeeklyAveragesCard({ trend: { metric, weeks }, today }: WeeklyAv
       )}
     </Card>
   );
-}
+});
