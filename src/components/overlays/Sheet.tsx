@@ -7,6 +7,7 @@ import { ConfirmDialog } from './ConfirmDialog';
 import { useOverlayRegistration } from './OverlayStack';
 import { SheetContext } from './sheet-context';
 import { SheetBackdrop, SheetBackground } from './SheetSurfaces';
+import { hideToast } from './show-toast';
 
 const TOP_MARGIN = 12;
 const ANIMATION = { duration: 250, easing: Easing.out(Easing.cubic) };
@@ -39,7 +40,7 @@ function OpenSheet({ title, onClose, children }: OpenSheetProps) {
   const modalRef = useRef<BottomSheetModal>(null);
   const topInset = useSafeAreaInsets().top + TOP_MARGIN;
   const maxHeight = useSafeAreaFrame().height - topInset;
-  const [contentHeight, setContentHeight] = useState(maxHeight / 2);
+  const [contentHeight, setContentHeight] = useState(maxHeight);
   const [hasUnsavedChanges, setHasUnsavedChanges] = useState(false);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
@@ -53,6 +54,8 @@ function OpenSheet({ title, onClose, children }: OpenSheetProps) {
   // The modal's portal keeps the last content on screen until the closing animation ends.
   useEffect(() => {
     const modal = modalRef.current;
+    // An earlier toast would cover the last field.
+    hideToast();
     modal?.present();
     return () => {
       modal?.dismiss();
@@ -85,6 +88,9 @@ function OpenSheet({ title, onClose, children }: OpenSheetProps) {
         snapPoints={[Math.min(contentHeight, maxHeight)]}
         topInset={topInset}
         animationConfigs={ANIMATION}
+        // Overdrag pads the sheet below the screen, and focus can then scroll its header out of view.
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
         activeOffsetY={DRAG_ACTIVATION_RANGE}
         enablePanDownToClose={!hasUnsavedChanges}
         keyboardBlurBehavior="restore"

@@ -5,3 +5,7 @@ export function showToast(message: string): void {
   Toast.show({ text1: message });
   AccessibilityInfo.announceForAccessibility(message);
 }
+
+export function hideToast(): void {
+  Toast.hide();
+}
