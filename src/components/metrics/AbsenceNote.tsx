@@ -1,7 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { AppButton } from '@/components/AppButton';
 import { AppText } from '@/components/AppText';
+import { DemographicsSheet } from '@/components/demographics/Demographics.sheet';
 import { useConnect } from '@/contexts/ConnectProvider';
 import { BASELINE_DAY_COUNT, MIN_BASELINE_VALUE_COUNT } from '@/domain/baselines';
 import { STRESS_FORMULA } from '@/domain/scores/stress-score';
@@ -21,7 +22,7 @@ const EXPLANATIONS: Record<Absence['kind'], string> = {
 
 /** Says why a metric has no value, and offers the action that would give it one. Goes in a card. */
 export function AbsenceNote({ absence }: { absence: Absence }) {
-  const navigation = useNavigation();
+  const [isEditingBirthYear, setIsEditingBirthYear] = useState(false);
   const { connect, isConnecting } = useConnect();
 
   return (
@@ -46,11 +47,12 @@ export function AbsenceNote({ absence }: { absence: Absence }) {
       {absence.kind === 'missingBirthYear' && (
         <AppButton
           isCompact
-          label="Open Settings"
-          onPress={() => navigation.navigate('Main', { screen: 'Settings' }, { pop: true })}
+          label="Add birth year"
+          onPress={() => setIsEditingBirthYear(true)}
           className="max-w-full"
         />
       )}
+      <DemographicsSheet isOpen={isEditingBirthYear} onClose={() => setIsEditingBirthYear(false)} />
     </View>
   );
 }

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { CardHeader } from '@/components/CardHeader';
 import { Delta } from '@/components/Delta';
+import { DemographicsSheet } from '@/components/demographics/Demographics.sheet';
 import { Figure } from '@/components/Figure';
 import { useToday } from '@/contexts/TimeProvider';
 import type { DayReport } from '@/domain/day-report.types';
@@ -94,20 +96,20 @@ function EstimateCard({ metric, value, weeklyDelta, note }: EstimateCardProps) {
 }
 
 function BirthYearPrompt({ metric }: { metric: Metric }) {
-  const navigation = useNavigation();
-  const prompt = 'Add your birth year in Settings';
+  const [isEditing, setIsEditing] = useState(false);
+  const prompt = 'Add your birth year to see it';
   return (
-    <Card
-      spokenLabel={`${metric.fullLabel}: ${prompt}.`}
-      onPress={() => navigation.navigate('Main', { screen: 'Settings' })}
-    >
-      <CardHeader
-        title={metric.label}
-        subtitle={prompt}
-        icon={metric.icon}
-        color="muted"
-        hasChevron
-      />
-    </Card>
+    <>
+      <Card spokenLabel={`${metric.fullLabel}: ${prompt}.`} onPress={() => setIsEditing(true)}>
+        <CardHeader
+          title={metric.label}
+          subtitle={prompt}
+          icon={metric.icon}
+          color="muted"
+          hasChevron
+        />
+      </Card>
+      <DemographicsSheet isOpen={isEditing} onClose={() => setIsEditing(false)} />
+    </>
   );
 }
