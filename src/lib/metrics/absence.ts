@@ -17,7 +17,7 @@ export interface DayTiming {
 
 export const NO_DATA: Absence = { kind: 'noData', message: 'No data for this day' };
 const NIGHT_IN_PROGRESS: Absence = { kind: 'nightInProgress', message: 'Night in progress' };
-const LOADING: Absence = { kind: 'loading', message: 'Loading history' };
+export const LOADING: Absence = { kind: 'loading', message: 'Loading history' };
 const NEEDS_ACCESS: Absence = { kind: 'needsAccess', message: 'Needs your permission' };
 
 /** A band reports these only once the night has ended. */

@@ -14,6 +14,7 @@ export function getUsualBand(baseline: Baseline, { upperLimit = Infinity }: Quan
 export function describeBaseline(reading: MetricReading): string {
   const { baseline, recentValues } = reading;
   if (!baseline) {
+    if (reading.isBaselineLoading) return 'Your usual range appears once your history has loaded.';
     const valueCount = recentValues.slice(0, -1).filter(isPresent).length;
     return `Your usual range needs ${MIN_BASELINE_VALUE_COUNT} earlier days and has ${valueCount}.`;
   }

@@ -20,6 +20,8 @@ interface ReadingBase {
   /** The 30 baseline dates and then the day itself. */
   recentValues: (number | null)[];
   baseline: Baseline | null;
+  /** True while the sync has yet to read some of the baseline's dates. */
+  isBaselineLoading: boolean;
 }
 
 export interface PresentReading extends ReadingBase {
@@ -43,7 +45,10 @@ export function readMetric(metric: Metric, report: DayReport, timing: DayTiming)
   const value = metric.readValue(report.day);
   const baselineValues = report.baselineDays.map(metric.readValue);
   const baseline = computeBaseline(baselineValues);
-  const reading = { metric, baseline, recentValues: [...baselineValues, value] };
+  const isBaselineLoading = metric.dataTypes.some((type) =>
+    report.loadingBaselineTypes.includes(type),
+  );
+  const reading = { metric, baseline, isBaselineLoading, recentValues: [...baselineValues, value] };
   if (value === null)
     return { ...reading, value, absence: describeAbsence(metric, report, timing) };
 

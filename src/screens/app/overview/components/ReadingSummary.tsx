@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Delta } from '@/components/Delta';
 import { Figure } from '@/components/Figure';
+import { LOADING } from '@/lib/metrics/absence';
 import type { MetricReading } from '@/lib/metrics/metric-reading';
 
 interface ReadingSummaryProps {
@@ -28,7 +29,9 @@ export function ReadingSummary({ reading, size, unit = reading.metric.unit }: Re
       <Figure value={metric.formatValue(value)} unit={unit} size={size} />
       {delta && <Delta {...delta} />}
       {isPartial && <Caption text="so far today" />}
-      {!delta && !isPartial && <Caption text="No baseline yet" />}
+      {!delta && !isPartial && (
+        <Caption text={reading.isBaselineLoading ? LOADING.message : 'No baseline yet'} />
+      )}
     </View>
   );
 }
