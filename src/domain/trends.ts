@@ -19,6 +19,9 @@ export type TrendDayCount = (typeof TREND_DAY_COUNTS)[number];
 /** The previous period needs this share of the current one's values to be compared with it. */
 const MIN_COMPARISON_RATIO = 0.5;
 
+/** With fewer recorded days than `minRecordedDayCount`, the daily line is readable alone. */
+export const ROLLING_AVERAGE = { dayCount: 7, minValueCount: 2, minRecordedDayCount: 45 };
+
 export interface TrendPoint {
   date: LocalDate;
   value: number | null;
@@ -41,6 +44,8 @@ export interface Trend {
   /** One for every date of `range`, oldest first. */
   points: TrendPoint[];
   recordedDayCount: number;
+  /** The trailing average at each of `points`. Null for a short or sparse series. */
+  rollingAverages: (number | null)[] | null;
   average: Average | null;
   /** `average` minus that of the equally long period before `range`. */
   delta: number | null;
@@ -67,6 +72,14 @@ function computeAverage(points: readonly TrendPoint[], range: DateRange): Averag
   return values.length > 0 ? { mean: computeMean(values), valueCount: values.length } : null;
 }
 
+function computeRollingAverage(points: readonly TrendPoint[], endIndex: number): number | null {
+  const values = points
+    .slice(Math.max(0, endIndex + 1 - ROLLING_AVERAGE.dayCount), endIndex + 1)
+    .map((point) => (point.isPartial ? null : point.value))
+    .filter(isPresent);
+  return values.length >= ROLLING_AVERAGE.minValueCount ? computeMean(values) : null;
+}
+
 function computeDelta(current: Average | null, previous: Average | null): number | null {
   if (!current || !previous) return null;
   const isComparable = previous.valueCount >= current.valueCount * MIN_COMPARISON_RATIO;
@@ -90,6 +103,8 @@ export function buildTrend(
   firstWeekday: number,
 ): Trend {
   const points = inputPoints.filter((point) => isInRange(point.date, range));
+  const recordedDayCount = points.filter((point) => point.value !== null).length;
+  const firstIndex = inputPoints.length - points.length;
   const average = computeAverage(points, range);
   const previousRange = getTrailingRange(addDays(range.from, -1), countDays(range));
   const baselineRange = getTrailingRange(addDays(range.to, -1), BASELINE_DAY_COUNT);
@@ -100,7 +115,11 @@ export function buildTrend(
   return {
     range,
     points,
-    recordedDayCount: points.filter((point) => point.value !== null).length,
+    recordedDayCount,
+    rollingAverages:
+      recordedDayCount >= ROLLING_AVERAGE.minRecordedDayCount
+        ? points.map((_, index) => computeRollingAverage(inputPoints, firstIndex + index))
+        : null,
     average,
     delta: computeDelta(average, computeAverage(inputPoints, previousRange)),
     baseline: computeBaseline(listFinalValues(inputPoints, baselineRange)),

@@ -1,6 +1,14 @@
+import { View } from 'react-native';
 import { Path } from 'react-native-svg';
 import { usePalette } from '@/theme/PaletteProvider';
-import type { AxisSteps, IndexedLabel, SeriesChartProps, Size, ValueRange } from './chart.types';
+import type {
+  AxisSteps,
+  IndexedLabel,
+  Series,
+  SeriesChartProps,
+  Size,
+  ValueRange,
+} from './chart.types';
 import { BandShape } from './frame/BandShape';
 import { LeadingRegion } from './frame/LeadingRegion';
 import { PlotLayer } from './frame/PlotLayer';
@@ -12,8 +20,11 @@ import { getPolylines } from './geometry/series';
 import { getLineExtent, getValueAxis } from './geometry/value-axis';
 
 const MAX_SPARSE_POINT_COUNT = 14;
+const DIMMED_OPACITY = 0.3;
 
 interface LineChartProps extends SeriesChartProps<number> {
+  /** An average of `values`, drawn over them while they are dimmed. */
+  smoothedValues?: Series | null;
   /** The usual range, shaded behind the line. */
   band?: ValueRange | null;
   /** Shades the plot up to `index`, and marks that position with a dashed line and `label`. */
@@ -29,6 +40,7 @@ interface LineChartProps extends SeriesChartProps<number> {
 
 export function LineChart({
   values,
+  smoothedValues,
   color,
   band,
   marker,
@@ -42,6 +54,7 @@ export function LineChart({
   const stroke = usePalette()[color];
   const extent = getLineExtent(values, { band, startsAtZero, upperLimit });
   const axis = getValueAxis(extent, axisSteps);
+  const opacity = smoothedValues ? DIMMED_OPACITY : 1;
 
   function renderPlot(size: Size) {
     const polylines = getPolylines(values, axis, size);
@@ -60,9 +73,26 @@ export function LineChart({
           {showArea && (
             <Path d={buildAreaPath(polylines, size.height)} fill={stroke} fillOpacity={0.2} />
           )}
-          <Path d={buildDotsPath(dots, showDots ? 3.5 : 2)} fill={stroke} />
+          <Path d={buildDotsPath(dots, showDots ? 3.5 : 2)} fill={stroke} opacity={opacity} />
         </PlotLayer>
-        <LineMarks values={values} range={axis} polylines={polylines} size={size} stroke={stroke} />
+        <View className="absolute inset-0" style={{ opacity }}>
+          <LineMarks
+            values={values}
+            range={axis}
+            polylines={polylines}
+            size={size}
+            stroke={stroke}
+          />
+        </View>
+        {smoothedValues && (
+          <LineMarks
+            values={smoothedValues}
+            range={axis}
+            polylines={getPolylines(smoothedValues, axis, size)}
+            size={size}
+            stroke={stroke}
+          />
+        )}
       </>
     );
   }

@@ -39,6 +39,7 @@ export const TrendChart = memo(function TrendChart({ trend }: { trend: MetricTre
       )}
       <LineChart
         values={points.map((point) => point.value)}
+        smoothedValues={trend.rollingAverages}
         color={metric.color}
         band={baseline && getUsualRange(baseline)}
         height={170}

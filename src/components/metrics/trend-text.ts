@@ -1,5 +1,6 @@
 import { getYear } from '@/domain/dates';
 import { isPresent } from '@/domain/statistics';
+import { ROLLING_AVERAGE } from '@/domain/trends';
 import type { MetricTrend } from '@/hooks/useTrend';
 import { describeDelta, type DeltaDescription } from '@/lib/metrics/quantities';
 
@@ -18,6 +19,7 @@ export function formatTrendCaption(trend: MetricTrend): string {
   const spansNewYear = getYear(range.from) !== getYear(range.to);
   const hasPartialValue = points.some((point) => point.isPartial && point.value !== null);
   return [
+    trend.rollingAverages && `Bold line: ${ROLLING_AVERAGE.dayCount}-day average.`,
     baseline && recordedDayCount > 0 && 'Shaded: your usual range.',
     `${recordedDayCount} of ${points.length} days recorded.`,
     hasPartialValue && 'Today joins the averages once it ends.',
