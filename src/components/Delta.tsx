@@ -7,12 +7,13 @@ interface DeltaProps {
   /** The words after the arrow, such as "8 vs usual". */
   text: string;
   tone?: 'muted' | 'inverse';
+  className?: string;
 }
 
 /** A change against a baseline. It has one color in both directions, so that it implies no verdict. */
-export function Delta({ direction, text, tone = 'muted' }: DeltaProps) {
+export function Delta({ direction, text, tone = 'muted', className }: DeltaProps) {
   return (
-    <AppText variant="caption" tone={tone}>
+    <AppText variant="caption" tone={tone} className={className}>
       {ARROWS[direction] + text}
     </AppText>
   );

@@ -72,7 +72,7 @@ export function ChartFrame({
 
 function renderAxisLabel(label: string, index: number) {
   return (
-    <AppText key={index} variant="footnote" tone="muted">
+    <AppText key={index} variant="footnote" hasScaleLimit tone="muted">
       {label}
     </AppText>
   );

@@ -11,11 +11,14 @@ interface LabelRowProps extends ViewProps, RefAttributes<View> {
 export function LabelRow({ boxes, ...viewProps }: LabelRowProps) {
   return (
     <View {...viewProps}>
-      <AppText variant="footnote">{'\u00a0'}</AppText>
+      <AppText variant="footnote" hasScaleLimit>
+        {'\u00a0'}
+      </AppText>
       {boxes.map(({ label, ...style }, index) => (
         <AppText
           key={index}
           variant="footnote"
+          hasScaleLimit
           tone="muted"
           numberOfLines={1}
           className="absolute"

@@ -40,7 +40,7 @@ export function StrainCard({ strain, totals }: StrainCardProps) {
             >{`Strain of ${STRAIN_FORMULA.maximum}`}</AppText>
           </ArcGauge>
         </View>
-        {delta && <Delta {...delta} />}
+        {delta && <Delta {...delta} className="text-center" />}
         {isPartial && (
           <AppText variant="caption" tone="muted">
             so far today

@@ -34,7 +34,7 @@ export function AgeSummaryCard({ age }: { age: AgeExplanation }) {
     >
       <View className="items-center pb-2">
         <Figure size="xl" value={metric.formatValue(value)} unit={metric.unit} />
-        <Delta {...delta} />
+        <Delta {...delta} className="text-center" />
       </View>
       <StatRow stats={stats} />
     </Card>

@@ -32,7 +32,7 @@ export function ReadinessGaugeCard({ reading }: { reading: PresentReading }) {
         </AppText>
       )}
       {delta ? (
-        <Delta {...delta} />
+        <Delta {...delta} className="text-center" />
       ) : (
         <AppText variant="caption" tone="muted" className="text-center">
           {describeBaseline(reading)}

@@ -44,7 +44,7 @@ export function StagesCard({ night }: { night: Night }) {
           key={share.level}
           {...SLEEP_LEVEL_STYLES[share.level]}
           valueText={formatDuration(share.minutes)}
-          detail={formatSharePercent(share)}
+          detail={`· ${formatSharePercent(share)}`}
           value={share.percent}
           max={100}
         />

@@ -49,7 +49,7 @@ export function WeightSummaryCard({ reading, latestWeight }: WeightSummaryCardPr
     <Card spokenLabel={`${formatSpokenReading(reading)} ${describeBaseline(reading)}`}>
       <View className="items-center">
         <Figure size="xl" value={metric.formatValue(reading.value)} unit={metric.unit} />
-        {reading.delta && <Delta {...reading.delta} />}
+        {reading.delta && <Delta {...reading.delta} className="text-center" />}
       </View>
       <BaselineComparison reading={reading} />
     </Card>
