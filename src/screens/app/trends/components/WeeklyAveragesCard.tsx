@@ -23,9 +23,10 @@ export const WeeklyAveragesCard = memo(function WeeklyAveragesCard({
 }: WeeklyAveragesCardProps) {
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleWeeks = isExpanded ? weeks : weeks.slice(0, COLLAPSED_WEEK_COUNT);
-  const { min, max } = metric.upperLimit
-    ? { min: 0, max: metric.upperLimit }
-    : getBarScale(weeks.flatMap(({ average }) => average?.mean ?? []));
+  const { min, max } = getBarScale(
+    weeks.flatMap(({ average }) => average?.mean ?? []),
+    metric,
+  );
 
   return (
     <Card>
