@@ -82,11 +82,11 @@ test('case 13: the age figure stays without a VO2 max today, with its date', asy
   await pressButton(page, /^Readiness: \d/);
   await pressButton(page, 'How it adds up');
   await page.getByRole('radio', { name: 'Fitness age' }).click();
-  await pressButton(page, 'Open Settings');
-  await pressButton(page, /^Birth year/);
+  await pressButton(page, 'Add birth year');
   await page.getByRole('textbox', { name: /^Birth year/ }).fill('1990');
   await pressButton(page, 'Save');
-  await page.getByRole('tab', { name: 'Overview' }).click();
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Back');
   await pressButton(page, /^Fitness age: \d/);
 
   await expect(getCard(page, /^Fitness age: 29\.4 years, same as last week/)).toBeVisible();
