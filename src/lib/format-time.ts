@@ -26,6 +26,12 @@ export function formatMinuteOfDay(minuteOfDay: number, clock: ClockFormat): stri
   return `${hours % 12 || 12}:${padTwoDigits(minutes)} ${hours < 12 ? 'AM' : 'PM'}`;
 }
 
+/** "18:00" or "6 PM", short enough for an axis. */
+export function formatHourTick(minuteOfDay: number, clock: ClockFormat): string {
+  const text = formatMinuteOfDay(minuteOfDay, clock);
+  return clock === '12' ? text.replace(':00', '') : text;
+}
+
 /** Formats `instant` at the offset that it was recorded in. */
 export function formatTime(instant: Instant, offsetMin: number, clock: ClockFormat): string {
   return formatMinuteOfDay(getMinuteOfDay(instant, offsetMin), clock);

@@ -15,6 +15,8 @@ interface HeartRateCardProps {
   period: string;
   tickIndexes: number[];
   formatIndex: (index: number) => string;
+  /** Defaults to `formatIndex`. */
+  formatTick?: (index: number) => string;
   /** Shown when `readings` has no value. */
   absence: Absence;
 }
@@ -24,6 +26,7 @@ export function HeartRateCard({
   period,
   tickIndexes,
   formatIndex,
+  formatTick = formatIndex,
   absence,
 }: HeartRateCardProps) {
   const extent = getHeartRateExtent(readings);
@@ -46,7 +49,7 @@ export function HeartRateCard({
         values={readings}
         color="heart"
         height={160}
-        xTicks={tickIndexes.map((index) => ({ index, label: formatIndex(index) }))}
+        xTicks={tickIndexes.map((index) => ({ index, label: formatTick(index) }))}
         formatPoint={(index, bpm) => `${formatIndex(index)} · ${bpm} bpm`}
         summary={`Heart rate ${period}: lowest ${formatExtreme(extent.min)}, highest ${formatExtreme(extent.max)}.`}
       />

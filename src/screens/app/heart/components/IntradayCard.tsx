@@ -5,7 +5,7 @@ import { useSettings } from '@/contexts/runtime-context';
 import { getMinuteOfDay, MINUTE_MS } from '@/domain/dates';
 import type { DayReport } from '@/domain/day-report.types';
 import { getOffsetInDay, type DayWindow } from '@/domain/day-window';
-import { formatMinuteOfDay } from '@/lib/format-time';
+import { formatHourTick, formatMinuteOfDay } from '@/lib/format-time';
 import { describeMissingRecords } from '@/lib/metrics/absence';
 import { useDayHeartRate } from '../hooks/useDayHeartRate';
 
@@ -32,6 +32,7 @@ export function IntradayCard({ report }: { report: DayReport }) {
               (index) => getClockMinute(dayWindow, index) % TICK_INTERVAL_MIN === 0,
             )}
             formatIndex={(index) => formatMinuteOfDay(getClockMinute(dayWindow, index), clock)}
+            formatTick={(index) => formatHourTick(getClockMinute(dayWindow, index), clock)}
             absence={describeMissingRecords('heartRate', report)}
           />
         );
