@@ -26,10 +26,15 @@ function createUnresponsiveSource() {
 
 /** Renders the app on a connected database that holds `readings`, with a network that never answers. */
 async function renderStoredHistory(readings, options = {}) {
-  const { dayCount = 10, profile, device = createTestDeviceServices() } = options;
+  const {
+    dayCount = 10,
+    lastDate = TEST_TODAY,
+    profile,
+    device = createTestDeviceServices(),
+  } = options;
   const driver = openLibsqlDriver();
   const database = await openDatabase(driver);
-  const range = getTrailingRange(TEST_TODAY, dayCount);
+  const range = getTrailingRange(lastDate, dayCount);
   const now = device.clock.now();
   await database.write(async (orm) => {
     await saveConnection(orm, createConnection({ provider: 'test', tokenKey: '', scopes: SCOPES }));
@@ -78,6 +83,12 @@ describe('Overview', () => {
     expect(screen.getByLabelText('Steps: 8,000 steps so far.')).toBeOnTheScreen();
   });
 
+  it('shows a new day as loading while it syncs', async () => {
+    await renderStoredHistory({}, { lastDate: '2027-01-06' });
+
+    expect(await screen.findByLabelText('Steps: Loading history.')).toBeOnTheScreen();
+  });
+
   it('falls back to the latest earlier weight, with its date', async () => {
     await renderStoredHistory({ weightKg: [{ localDate: '2027-01-03', value: 72.6 }] });
 
@@ -91,6 +102,12 @@ describe('Overview', () => {
       await renderStoredHistory(readings, { profile: { birthYear: 1990 } });
 
       expect(screen.getByLabelText(/^Fitness age: \d/)).toHaveTextContent(/VO₂ max from 6 Jan/);
+    });
+
+    it('keeps the fitness age until today has synced', async () => {
+      await renderStoredHistory(readings, { lastDate: '2027-01-06', profile: { birthYear: 1990 } });
+
+      expect(screen.getByLabelText(/^Fitness age: \d/)).toHaveTextContent(/As of 6 Jan/);
     });
 
     it('offers to add a missing birth year', async () => {

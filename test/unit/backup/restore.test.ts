@@ -178,3 +178,13 @@ test('a failure at the last table keeps the stored data, settings and tokens', a
   expect(await app.device.secrets.getItem(TOKEN_KEY)).not.toBeNull();
   await app.sync.waitUntilIdle();
 });
+
+test('a restored date is reported as loading until it is scored', async () => {
+  const app = await openApp();
+  jest.spyOn(app.sync, 'runLocalWork').mockResolvedValue();
+  jest.spyOn(app.sync, 'syncToday').mockResolvedValue(null);
+
+  await restoreContent(app, sourceText);
+
+  expect((await app.readReport(TODAY)).loadingTypes).toContain('sleep');
+});

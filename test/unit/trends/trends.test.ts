@@ -102,3 +102,17 @@ test.each([
 
   expect(ticks.map((tick) => tick.label)).toEqual(expectedLabels);
 });
+
+describe('the rolling average', () => {
+  test('covers the 7 days up to each point, also before the range', () => {
+    const { rollingAverages } = buildTestTrend([...Array(100).keys()], { dayCount: 90 });
+
+    expect([rollingAverages[0], rollingAverages.at(-1)]).toEqual([7, 96]);
+  });
+
+  test('breaks at a long gap', () => {
+    const values = [...Array(83).fill(50), ...Array(7).fill(null)];
+
+    expect(buildTestTrend(values, { dayCount: 90 }).rollingAverages.at(-1)).toBeNull();
+  });
+});
