@@ -3,6 +3,9 @@ import { TEST_NOW } from '@dev/node/test-time';
 
 const disclaimerAcceptedAt = Date.parse(TEST_NOW);
 
+/** Stored settings with which the app opens on the last step of Onboarding. */
+export const LAST_STEP_SETTINGS: Partial<Settings> = { disclaimerAcceptedAt };
+
 /** Stored settings with which the app skips Onboarding and opens in sample mode. */
 export const SAMPLE_SETTINGS: Partial<Settings> = { disclaimerAcceptedAt, sampleMode: true };
 

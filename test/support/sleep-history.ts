@@ -1,8 +1,7 @@
 import { addDays, getTrailingRange, listDates } from '@/domain/dates';
 import { buildSleepDays } from '@/domain/sleep/sleep-days';
+import { TODAY } from './dates';
 import { buildSession } from './records';
-
-const LAST_DATE = '2027-01-07';
 
 function buildSessions(date, description) {
   const { bedtime = '23:00', wake = '07:00', offset = 'Z' } = description;
@@ -17,11 +16,11 @@ function buildSessions(date, description) {
 }
 
 /**
- * Builds one sleep day per element of `descriptions`, the last on 2027-01-07. `{}` is asleep from
+ * Builds one sleep day per element of `descriptions`, the last on `TODAY`. `{}` is asleep from
  * 23:00 to 07:00 UTC, and null is an unworn night.
  */
 export function buildSleepHistory(descriptions) {
-  const range = getTrailingRange(LAST_DATE, descriptions.length);
+  const range = getTrailingRange(TODAY, descriptions.length);
   const sessions = listDates(range).flatMap((date, index) =>
     descriptions[index] ? buildSessions(date, descriptions[index]) : [],
   );

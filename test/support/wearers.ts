@@ -1,8 +1,7 @@
 import { addDays, getTrailingRange, listDates, type LocalDate } from '@/domain/dates';
 import type { Wearer, WearerSleep } from '@dev/health-service/wearer';
-import { TEST_NOW, TEST_TIME_ZONE } from '@dev/node/test-time';
-
-export const TEST_TODAY = TEST_NOW.slice(0, 10);
+import { TEST_TIME_ZONE } from '@dev/node/test-time';
+import { TODAY } from './dates';
 
 /** `undefined` removes a reading, and `sleep: null` the night that ends on the date. */
 type DayOverrides = Partial<NonNullable<Wearer['days']>[number]> & {
@@ -41,13 +40,13 @@ export function createWearerSleep(date: LocalDate, overrides?: Partial<WearerSle
   };
 }
 
-/** Equal days that end on `TEST_TODAY`, for `service.setWearer`. */
+/** Equal days that end on `TODAY`, for `service.setWearer`. */
 export function createWearer({
   dayCount = 10,
   overrides = {},
   ...records
 }: WearerOptions = {}): Wearer {
-  const range = getTrailingRange(TEST_TODAY, dayCount);
+  const range = getTrailingRange(TODAY, dayCount);
   const days = listDates(range).map((date, index) => ({
     date,
     ...DEFAULT_READINGS,

@@ -1,16 +1,13 @@
 import {
   DAY_MS,
   getUtcMidnight,
-  HOUR_MS,
   isInRange,
   listDates,
   MINUTE_MS,
   MINUTES_PER_DAY,
   toLocalDate,
 } from '@/domain/dates';
-
-/** Returns the instant `hours` after the UTC midnight of `date`. */
-export const getInstant = (date, hours) => getUtcMidnight(date) + Math.round(hours * HOUR_MS);
+import { getInstant } from '../dates';
 
 /** By default a staged main sleep from 23:00 to 07:00 UTC on `date`, which scores 93. */
 export function createSleep(date, overrides = {}) {

@@ -1,35 +1,19 @@
-import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { getTableName } from 'drizzle-orm';
 import { readDayReport } from '@/db/day-report.repository';
 import * as historyTables from '@/db/schema/history';
 import { readSyncStatus } from '@/db/sync-status.repository';
-import { addDays } from '@/domain/dates';
 import { openAppRuntime } from '@/services/runtime/app-runtime';
 import { openLibsqlDriver } from '@dev/node/libsql-driver';
 import { createSimulatedClock } from '@dev/node/simulated-clock';
 import { createTestDeviceServices } from '@dev/node/test-device-services';
 import { TEST_NOW, TEST_TIME_ZONE } from '@dev/node/test-time';
 import { createSampleData } from '@dev/sample/sample-data';
+import { waitUntil } from '../async';
 import { createFixedService } from './fixed-service';
 import { createKillableDriver } from './killable-driver';
 
-export const TODAY = TEST_NOW.slice(0, 10);
-
 /** The ten data types and the device. */
 export const TODAY_REQUEST_COUNT = 11;
-
-export const getPastDate = (dayCount) => addDays(TODAY, -dayCount);
-
-const MAX_WAIT_TURN_COUNT = 20_000;
-
-/** Waits by event-loop turns, so that the result does not depend on the machine's speed. */
-export async function waitUntil(predicate) {
-  for (let turnCount = 0; turnCount < MAX_WAIT_TURN_COUNT; turnCount++) {
-    if (await predicate()) return;
-    await yieldToEventLoop();
-  }
-  throw new Error(`predicate was still false after ${MAX_WAIT_TURN_COUNT} turns: ${predicate}`);
-}
 
 /** Opens the app without its UI, on a simulated clock and the fixed health service. */
 export async function openApp(options = {}) {

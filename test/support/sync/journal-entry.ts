@@ -1,17 +1,15 @@
 import { saveJournalEntries } from '@/db/journal.repository';
 import { journalEntries } from '@/db/schema/user-data';
-import { TODAY } from './harness';
+import { TODAY } from '../dates';
+import { buildJournalEntry } from '../records';
 
-export const JOURNAL_ENTRY = {
+export const JOURNAL_ENTRY = buildJournalEntry(TODAY, {
   id: 'entry-1',
-  localDate: TODAY,
   mood: 4,
-  energy: 3,
-  tags: [],
   note: 'Slept well',
   createdAt: 1,
   updatedAt: 1,
-};
+});
 
 export const saveJournalEntry = ({ database }) =>
   database.write((transaction) => saveJournalEntries(transaction, [JOURNAL_ENTRY]));

@@ -1,11 +1,10 @@
 import { DAY_MS, listDates } from '@/domain/dates';
 import { exportJson, exportText, restoreContent } from '@test/support/backup';
+import { getPastDate, TODAY } from '@test/support/dates';
 import {
-  getPastDate,
   openApp,
   openBackfillingApp,
   openSyncedApp,
-  TODAY,
   TODAY_REQUEST_COUNT,
 } from '@test/support/sync/harness';
 

@@ -3,8 +3,9 @@ import { DAY_MS } from '@/domain/dates';
 import { shareExport, writeExport } from '@/services/backup/export';
 import { TOKEN_KEY } from '@/services/health/token-store';
 import { exportJson, exportText } from '@test/support/backup';
-import { createSleep, getInstant } from '@test/support/sync/fixed-history';
-import { getPastDate, openApp, openSyncedApp, TODAY } from '@test/support/sync/harness';
+import { getInstant, getPastDate, TODAY } from '@test/support/dates';
+import { createSleep } from '@test/support/sync/fixed-history';
+import { openApp, openSyncedApp } from '@test/support/sync/harness';
 
 test('a sleep session has ISO times, its end offset, its efficiency and its stages', async () => {
   const app = await openApp();

@@ -8,7 +8,8 @@ import {
   saveUserRecords,
   setPickedContent,
 } from '@test/support/backup';
-import { openApp, openSyncedApp, TODAY } from '@test/support/sync/harness';
+import { TODAY } from '@test/support/dates';
+import { openApp, openSyncedApp } from '@test/support/sync/harness';
 
 let sourceText;
 let source;

@@ -34,7 +34,7 @@ async function openOverlapCountingDatabase() {
   return { ...trackedDatabase, counts };
 }
 
-it('runs no read during a vacuum', async () => {
+test('runs no read during a vacuum', async () => {
   const { reader, vacuum, counts } = await openOverlapCountingDatabase();
 
   await Promise.all([readProfile(reader).then(() => readProfile(reader)), vacuum()]);
@@ -42,7 +42,7 @@ it('runs no read during a vacuum', async () => {
   expect(counts.overlapping).toBe(0);
 });
 
-it('closes after the reads in flight', async () => {
+test('closes after the reads in flight', async () => {
   const { reader, close, counts } = await openOverlapCountingDatabase();
 
   await Promise.all([readProfile(reader), close()]);
@@ -51,7 +51,7 @@ it('closes after the reads in flight', async () => {
 });
 
 describe('write', () => {
-  it('rolls back a failing transaction, and runs the next', async () => {
+  test('rolls back a failing transaction, and runs the next', async () => {
     const failingWrite = database.write(async (transaction) => {
       await updateProfile(transaction, { birthYear: 1990 });
       throw new Error('Injected failure');
@@ -63,7 +63,7 @@ describe('write', () => {
     expect(await readProfile(database.reader)).toMatchObject({ birthYear: null, sex: 'male' });
   });
 
-  it('notifies listeners of the written topics alone', async () => {
+  test('notifies listeners of the written topics alone', async () => {
     const listener = jest.fn();
     database.subscribe(listener);
 
@@ -74,7 +74,7 @@ describe('write', () => {
   });
 });
 
-it('reports both dates of a session that an edit moved', async () => {
+test('reports both dates of a session that an edit moved', async () => {
   const storeSession = (date) =>
     database.write((transaction) =>
       storeSleepSessions(transaction, [createSleep(date, { id: 'moved' })], getOptions(date, true)),
@@ -90,7 +90,7 @@ it('reports both dates of a session that an edit moved', async () => {
   expect(sessions).toMatchObject([{ localDate: '2027-01-06' }]);
 });
 
-it.each([
+test.each([
   { isComplete: true, expectedBpm: [70, 0, 72] },
   { isComplete: false, expectedBpm: [70, 61, 72] },
 ])(
@@ -122,7 +122,7 @@ describe('partial reads', () => {
   const listPartialRanges = async () =>
     (await listPartialReads(database.reader, 99)).map((read) => read.range);
 
-  it('remembers the dates that a shorter partial read did not cover', async () => {
+  test('remembers the dates that a shorter partial read did not cover', async () => {
     await recordRead('2027-01-01', '2027-01-20', 1);
 
     await recordRead('2027-01-15', '2027-01-25', 1);
@@ -133,7 +133,7 @@ describe('partial reads', () => {
     ]);
   });
 
-  it('forgets a partial read that two complete reads cover together', async () => {
+  test('forgets a partial read that two complete reads cover together', async () => {
     await recordRead('2027-01-05', '2027-01-10', 1);
 
     await recordRead('2027-01-08', '2027-01-13', 0);

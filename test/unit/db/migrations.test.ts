@@ -16,14 +16,14 @@ describe('applyMigrations', () => {
     await applyMigrations(driver, [FIRST_MIGRATION]);
   });
 
-  it('applies only the new migration, and keeps the rows', async () => {
+  test('applies only the new migration, and keeps the rows', async () => {
     await applyMigrations(driver, [FIRST_MIGRATION, SECOND_MIGRATION]);
 
     expect(await driver.query('select * from notes', [])).toEqual([['kept', 3]]);
     expect(await driver.query('PRAGMA user_version', [])).toEqual([[2]]);
   });
 
-  it('rolls back the whole of a failing migration', async () => {
+  test('rolls back the whole of a failing migration', async () => {
     const failingMigration = `${SECOND_MIGRATION}; delete from notes; drop table missing`;
 
     await expect(
@@ -43,7 +43,7 @@ describe('a database from a newer app', () => {
   beforeEach(() => (directory = mkdtempSync(path.join(tmpdir(), 'dawnline-'))));
   afterEach(() => rmSync(directory, { recursive: true }));
 
-  it.each(['PRAGMA user_version = 999', 'update profiles set dataVersion = 999'])(
+  test.each(['PRAGMA user_version = 999', 'update profiles set dataVersion = 999'])(
     'is refused and unchanged after "%s"',
     async (statement) => {
       const filePath = path.join(directory, 'newer.db');

@@ -19,7 +19,7 @@ function openDriver() {
   return { statements, driver: createSqliteDriver({ prepareAsync, closeAsync: jest.fn() }) };
 }
 
-it('prepares a repeated query once, and finalizes it on close', async () => {
+test('prepares a repeated query once, and finalizes it on close', async () => {
   const { driver, statements } = openDriver();
   await driver.query('select ?', [1]);
   await driver.query('select ?', [2]);
@@ -29,7 +29,7 @@ it('prepares a repeated query once, and finalizes it on close', async () => {
   expect(statements[0].finalizeAsync).toHaveBeenCalledTimes(1);
 });
 
-it('gives concurrent runs of one query their own rows', async () => {
+test('gives concurrent runs of one query their own rows', async () => {
   const { driver } = openDriver();
   await driver.query('select ?', [0]);
 
@@ -38,7 +38,7 @@ it('gives concurrent runs of one query their own rows', async () => {
   expect(results).toEqual([[[1]], [[2]]]);
 });
 
-it('discards a statement that failed', async () => {
+test('discards a statement that failed', async () => {
   const { driver, statements } = openDriver();
   await expect(driver.query('select ?', ['invalid'])).rejects.toThrow('Constraint failed');
   await driver.query('select ?', [1]);

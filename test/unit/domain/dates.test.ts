@@ -17,11 +17,11 @@ const rangeArbitrary = fc
   }));
 
 describe('date arithmetic', () => {
-  it('adds days across a leap day', () => {
+  test('adds days across a leap day', () => {
     expect(addDays('2024-02-28', 2)).toBe('2024-03-01');
   });
 
-  it.each([
+  test.each([
     { firstWeekday: 1, expected: { from: '2027-01-04', to: '2027-01-10' } },
     { firstWeekday: 0, expected: { from: '2027-01-10', to: '2027-01-16' } },
   ])(
@@ -31,7 +31,7 @@ describe('date arithmetic', () => {
     },
   );
 
-  it('splits a range into bounded chunks that cover each date once, newest first', () => {
+  test('splits a range into bounded chunks that cover each date once, newest first', () => {
     const property = fc.property(
       rangeArbitrary,
       fc.integer({ min: 1, max: 30 }),
@@ -45,7 +45,7 @@ describe('date arithmetic', () => {
     fc.assert(property, { seed: 1 });
   });
 
-  it('merges ranges into ones that cover the same dates once', () => {
+  test('merges ranges into ones that cover the same dates once', () => {
     const property = fc.property(fc.array(rangeArbitrary), (ranges) => {
       const expectedDates = [...new Set(ranges.flatMap(listDates))].sort();
 
@@ -56,14 +56,14 @@ describe('date arithmetic', () => {
 });
 
 describe('time zones', () => {
-  it.each([
+  test.each([
     ['2027-01-06T20:30Z', 'Australia/Sydney'],
     ['2027-01-08T01:30Z', 'America/New_York'],
   ])('case 1: %s is 7 January in %s', (now, timeZone) => {
     expect(getDateInZone(Date.parse(now), timeZone)).toBe('2027-01-07');
   });
 
-  it.each([
+  test.each([
     ['2026-03-29T00:59Z', 'Europe/London', 0],
     ['2026-03-29T01:00Z', 'Europe/London', 60],
     ['2026-11-01T08:59Z', 'America/Los_Angeles', -420],

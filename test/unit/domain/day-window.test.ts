@@ -7,7 +7,7 @@ const getWindow = (date, timeZone, sessions = []) =>
 const countHours = ({ start, end }) => (end - start) / HOUR_MS;
 
 describe('getDayWindow', () => {
-  it('case 3: makes a westward flight one 25-hour day between intact neighbors', () => {
+  test('case 3: makes a westward flight one 25-hour day between intact neighbors', () => {
     const sessions = [
       buildSession('2027-01-03T23:00+01:00', '2027-01-04T07:00+01:00'),
       buildSession('2027-01-04T23:00+01:00', '2027-01-05T07:00+01:00'),
@@ -21,7 +21,7 @@ describe('getDayWindow', () => {
     expect(flight).toMatchObject({ start: before.end, end: after.start });
   });
 
-  it('keeps the recorded offset after the phone moves', () => {
+  test('keeps the recorded offset after the phone moves', () => {
     const sessions = [buildSession('2027-01-04T23:00+01:00', '2027-01-05T07:00+01:00')];
 
     expect(getWindow('2027-01-05', 'Asia/Dhaka', sessions).start).toBe(
@@ -29,14 +29,14 @@ describe('getDayWindow', () => {
     );
   });
 
-  it.each([
+  test.each([
     ['2026-03-29', 23],
     ['2026-10-25', 25],
   ])('follows the phone’s zone without records: %s has %d hours', (date, expectedHours) => {
     expect(countHours(getWindow(date, 'Europe/London'))).toBe(expectedHours);
   });
 
-  it('finds a DST transition between midnight and the nearest record', () => {
+  test('finds a DST transition between midnight and the nearest record', () => {
     const sessions = [buildSession('2021-03-28T03:33+02:00', '2021-03-28T10:00+02:00')];
 
     expect(getWindow('2021-03-28', 'Europe/Amsterdam', sessions)).toMatchObject({

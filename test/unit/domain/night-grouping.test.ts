@@ -8,7 +8,7 @@ const NOT_MAIN = { isMain: false };
 const mainSleep = buildSession('2027-01-06T23:00Z', '2027-01-07T07:00Z');
 
 describe('clock changes and travel', () => {
-  it.each([
+  test.each([
     ['2026-03-28T23:00+00:00', '2026-03-29T07:00+01:00', 420],
     ['2026-10-24T23:00+01:00', '2026-10-25T07:00+00:00', 540],
   ])('case 4: %s to %s is %d minutes in bed, from 23:00 to 07:00', (start, end, expectedMin) => {
@@ -21,7 +21,7 @@ describe('clock changes and travel', () => {
 });
 
 describe('the main sleep', () => {
-  it('is the flagged session even when another is longer', () => {
+  test('is the flagged session even when another is longer', () => {
     const longer = buildSession('2027-01-07T10:00Z', '2027-01-07T19:00Z', NOT_MAIN);
 
     expect(buildSleepDay(DATE, [longer, mainSleep])).toMatchObject({
@@ -30,13 +30,13 @@ describe('the main sleep', () => {
     });
   });
 
-  it('case 6: can be an unflagged sleep from 08:30 to 15:30', () => {
+  test('case 6: can be an unflagged sleep from 08:30 to 15:30', () => {
     const daySleep = buildSession('2027-01-07T08:30Z', '2027-01-07T15:30Z', NOT_MAIN);
 
     expect(buildSleepDay(DATE, [daySleep], { now: '2027-01-07T16:00Z' }).night.asleepMin).toBe(420);
   });
 
-  it('is never a session that the service calls a nap', () => {
+  test('is never a session that the service calls a nap', () => {
     const nap = buildSession('2027-01-07T14:00Z', '2027-01-07T15:00Z', {
       isMain: false,
       isNap: true,
@@ -47,7 +47,7 @@ describe('the main sleep', () => {
 });
 
 describe('overlapping sessions', () => {
-  it('case 7: three ids for one night give one night', () => {
+  test('case 7: three ids for one night give one night', () => {
     const sessions = ['01:18', '03:40', '06:05'].map((end) =>
       buildSession('2027-01-06T23:05Z', `2027-01-07T${end}Z`),
     );
@@ -55,7 +55,7 @@ describe('overlapping sessions', () => {
     expect(buildSleepDay(DATE, sessions)).toMatchObject({ night: { asleepMin: 420 }, naps: [] });
   });
 
-  it('keeps the session with stages over a longer one without', () => {
+  test('keeps the session with stages over a longer one without', () => {
     const staged = buildSession('2027-01-06T23:30Z', '2027-01-07T06:30Z', {
       isMain: false,
       deepMin: 70,
@@ -70,7 +70,7 @@ describe('overlapping sessions', () => {
 });
 
 describe('chained sessions', () => {
-  it('case 5: two blocks 10 minutes apart are one night of 400 minutes', () => {
+  test('case 5: two blocks 10 minutes apart are one night of 400 minutes', () => {
     const first = buildSession('2027-01-06T23:35Z', '2027-01-07T02:05Z', NOT_MAIN);
     const second = buildSession('2027-01-07T02:15Z', '2027-01-07T06:25Z');
 
@@ -82,7 +82,7 @@ describe('chained sessions', () => {
     });
   });
 
-  it.each([
+  test.each([
     { start: '09:00', expectedSessionCount: 2 },
     { start: '09:01', expectedSessionCount: 1 },
   ])(
@@ -96,7 +96,7 @@ describe('chained sessions', () => {
     },
   );
 
-  it('joins a first block that ends before midnight to the next date', () => {
+  test('joins a first block that ends before midnight to the next date', () => {
     const sessions = [
       buildSession('2027-01-06T21:30Z', '2027-01-06T23:30Z', NOT_MAIN),
       buildSession('2027-01-07T00:30Z', '2027-01-07T06:30Z'),
@@ -106,7 +106,7 @@ describe('chained sessions', () => {
     expect(buildSleepDay('2027-01-06', sessions)).toMatchObject({ night: null, naps: [] });
   });
 
-  it('gives a session between two nights to the earlier one', () => {
+  test('gives a session between two nights to the earlier one', () => {
     const sessions = [
       buildSession('2027-01-06T14:00Z', '2027-01-06T21:00Z'),
       buildSession('2027-01-06T22:00Z', '2027-01-06T23:00Z', NOT_MAIN),
@@ -117,7 +117,7 @@ describe('chained sessions', () => {
     expect(buildSleepDay(DATE, sessions).night.asleepMin).toBe(360);
   });
 
-  it('gives the same days for any order of arrival', () => {
+  test('gives the same days for any order of arrival', () => {
     const toIsoTime = (hour, minutes) =>
       new Date(
         Date.parse('2027-01-05T00:00Z') + hour * HOUR_MS + minutes * MINUTE_MS,
@@ -144,7 +144,7 @@ describe('chained sessions', () => {
 });
 
 describe('onset', () => {
-  it('is the first segment that is neither wake nor restless', () => {
+  test('is the first segment that is neither wake nor restless', () => {
     const stages = ['wake', 'restless', 'asleep'].map((level, index) => ({
       start: mainSleep.startUtc + index * 5 * MINUTE_MS,
       level,
@@ -156,7 +156,7 @@ describe('onset', () => {
     );
   });
 
-  it('is the start of a night without segments', () => {
+  test('is the start of a night without segments', () => {
     expect(buildSleepDay(DATE, [mainSleep]).night.onset).toBe(mainSleep.startUtc);
   });
 });

@@ -14,11 +14,11 @@ function scoreWith(overrides) {
 }
 
 describe('scoreReadiness', () => {
-  it('case 10: gives 61 with both vitals at their means and a sleep score of 85', () => {
+  test('case 10: gives 61 with both vitals at their means and a sleep score of 85', () => {
     expect(scoreWith({}).value).toBe(61);
   });
 
-  it('maps an HRV one SD above its mean to 65', () => {
+  test('maps an HRV one SD above its mean to 65', () => {
     const baselineDays = [44, 44, 44, 50, 56, 56, 56].map((hrvMs) => ({ ...USUAL_DAY, hrvMs }));
 
     expect(scoreWith({ hrvMs: 56, baselineDays }).hrvMs).toMatchObject({
@@ -28,21 +28,21 @@ describe('scoreReadiness', () => {
     });
   });
 
-  it('case 11: floors the SD at 0.5 when every baseline value is equal', () => {
+  test('case 11: floors the SD at 0.5 when every baseline value is equal', () => {
     expect(scoreWith({ restingHr: 56 })).toMatchObject({
       value: 52,
       restingHr: { divisor: 0.5, zScore: -2, part: 20 },
     });
   });
 
-  it('clamps each part to 0–100', () => {
+  test('clamps each part to 0–100', () => {
     expect(scoreWith({ hrvMs: 90, restingHr: 90 })).toMatchObject({
       hrvMs: { part: 100 },
       restingHr: { part: 0 },
     });
   });
 
-  it('acceptance 3: reports the smaller baseline count below 7', () => {
+  test('acceptance 3: reports the smaller baseline count below 7', () => {
     const baselineDays = [...repeatDay(5), ...repeatDay(20, { hrvMs: null, restingHr: 55 })];
 
     expect(scoreWith({ baselineDays }).absence).toEqual({
@@ -51,14 +51,14 @@ describe('scoreReadiness', () => {
     });
   });
 
-  it('case 9: names a missing input and gives no score', () => {
+  test('case 9: names a missing input and gives no score', () => {
     expect(scoreWith({ hrvMs: null })).toEqual({
       value: null,
       absence: { reason: 'missingInputs', inputs: ['hrvMs'] },
     });
   });
 
-  it('names HRV as missing for a band that never reports it', () => {
+  test('names HRV as missing for a band that never reports it', () => {
     const dayWithoutHrv = { hrvMs: null, restingHr: 55 };
     const score = scoreWith({ ...dayWithoutHrv, baselineDays: repeatDay(30, dayWithoutHrv) });
 

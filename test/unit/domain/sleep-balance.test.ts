@@ -8,12 +8,12 @@ const computeBalance = (nights, goalMin = GOAL_MIN) =>
   computeSleepBalance(buildSleepHistory(nights), goalMin);
 
 describe('computeSleepBalance', () => {
-  it('case 29: counts a nap toward the goal', () => {
+  test('case 29: counts a nap toward the goal', () => {
     const balance = computeBalance([{}, {}, { asleepMin: 392, napMin: 48 }]);
     expect(balance).toMatchObject({ status: 'behind', shortfallMin: 40 });
   });
 
-  it('case 29: a nap leaves the score of the night unchanged', () => {
+  test('case 29: a nap leaves the score of the night unchanged', () => {
     const [withNap, withoutNap] = buildSleepHistory([
       { asleepMin: 392, napMin: 48 },
       { asleepMin: 392 },
@@ -21,23 +21,23 @@ describe('computeSleepBalance', () => {
     expect([scoreSleep(withNap).value, scoreSleep(withoutNap).value]).toEqual([82, 82]);
   });
 
-  it('offsets a short night with a long one', () => {
+  test('offsets a short night with a long one', () => {
     const balance = computeBalance([{}, { asleepMin: 420 }, { wake: '08:00' }]);
     expect(balance).toMatchObject({ status: 'onTrack', shortfallMin: 0 });
   });
 
-  it('measures against the given goal', () => {
+  test('measures against the given goal', () => {
     expect(computeBalance(repeatNight(3), 420)).toMatchObject({
       status: 'onTrack',
       shortfallMin: -180,
     });
   });
 
-  it('uses the last 7 nights only', () => {
+  test('uses the last 7 nights only', () => {
     expect(computeBalance([{ asleepMin: 100 }, ...repeatNight(7)]).shortfallMin).toBe(0);
   });
 
-  it('skips unworn nights and reaches further back', () => {
+  test('skips unworn nights and reaches further back', () => {
     const balance = computeBalance([
       ...repeatNight(7, { asleepMin: 470 }),
       ...repeatNight(7, null),
@@ -45,17 +45,17 @@ describe('computeSleepBalance', () => {
     expect(balance.shortfallMin).toBe(70);
   });
 
-  it('ignores nights before the last 14 dates', () => {
+  test('ignores nights before the last 14 dates', () => {
     expect(computeBalance([...repeatNight(4), ...repeatNight(11, null)]).nights).toHaveLength(3);
   });
 
-  it('skips a date that has only a nap', () => {
+  test('skips a date that has only a nap', () => {
     expect(computeBalance([...repeatNight(3), { hasNight: false, napMin: 30 }]).shortfallMin).toBe(
       0,
     );
   });
 
-  it('has no result below 3 nights', () => {
+  test('has no result below 3 nights', () => {
     expect(computeBalance(repeatNight(2, { asleepMin: 300 })).status).toBe('insufficientNights');
   });
 });

@@ -7,7 +7,7 @@ function scoreSession(end, overrides, evidence) {
 }
 
 describe('scoreSleep', () => {
-  it('weights duration 50%, stage balance 25% and efficiency 25%', () => {
+  test('weights duration 50%, stage balance 25% and efficiency 25%', () => {
     const score = scoreSession('07:18', {
       durationMin: 435,
       deepMin: 61,
@@ -23,23 +23,23 @@ describe('scoreSleep', () => {
     });
   });
 
-  it('floors the stage part at 0', () => {
+  test('floors the stage part at 0', () => {
     expect(scoreSession('07:00', { deepMin: 480, lightMin: 0, remMin: 0 }).stages.part).toBe(0);
   });
 
-  it('gives no credit for sleep beyond 480 minutes', () => {
+  test('gives no credit for sleep beyond 480 minutes', () => {
     expect(scoreSession('10:00').duration.part).toBe(100);
   });
 
-  it('limits efficiency to 100', () => {
+  test('limits efficiency to 100', () => {
     expect(scoreSession('07:00', { durationMin: 490 }).efficiency.part).toBe(100);
   });
 
-  it('case 8: scores 97 without stages for 480 minutes at efficiency 90', () => {
+  test('case 8: scores 97 without stages for 480 minutes at efficiency 90', () => {
     expect(scoreSession('07:53', { durationMin: 480 })).toMatchObject({ value: 97, stages: null });
   });
 
-  it('acceptance 6: computes nothing while the night is in progress', () => {
+  test('acceptance 6: computes nothing while the night is in progress', () => {
     const score = scoreSession(
       '05:55',
       { durationMin: null, isProcessed: false },

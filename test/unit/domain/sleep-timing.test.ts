@@ -11,29 +11,29 @@ const AROUND_MIDNIGHT = [
 ];
 
 describe('computeSleepTiming', () => {
-  it('averages 23:50 and 00:10 to midnight', () => {
+  test('averages 23:50 and 00:10 to midnight', () => {
     expect(computeTiming(AROUND_MIDNIGHT).meanBedtime).toBe(0);
   });
 
-  it('measures consistency as the circular SD', () => {
+  test('measures consistency as the circular SD', () => {
     expect(computeTiming(AROUND_MIDNIGHT).consistencyMin).toBeCloseTo(10, 1);
   });
 
-  it('has a consistency from 5 nights', () => {
+  test('has a consistency from 5 nights', () => {
     expect(computeTiming(repeatNight(4)).consistencyMin).toBeNull();
     expect(computeTiming(repeatNight(5)).consistencyMin).toBeCloseTo(0);
   });
 
-  it('skips missing nights', () => {
+  test('skips missing nights', () => {
     const timing = computeTiming([{ asleepMin: 400 }, null, { asleepMin: 440 }]);
     expect(timing).toMatchObject({ nightCount: 2, meanAsleepMin: 420 });
   });
 
-  it('returns null without nights', () => {
+  test('returns null without nights', () => {
     expect(computeTiming([null])).toBeNull();
   });
 
-  it('case 2: keeps 07:00 and the consistency after a move from +01:00 to +06:00', () => {
+  test('case 2: keeps 07:00 and the consistency after a move from +01:00 to +06:00', () => {
     const timing = computeTiming([
       ...repeatNight(5, { offset: '+01:00' }),
       ...repeatNight(2, { offset: '+06:00' }),
@@ -43,7 +43,7 @@ describe('computeSleepTiming', () => {
 });
 
 describe('getClockSpan', () => {
-  it('keeps bedtimes on both sides of midnight adjacent', () => {
+  test('keeps bedtimes on both sides of midnight adjacent', () => {
     const nights = buildNights([{ bedtime: '23:50' }, { bedtime: '00:10' }]);
     expect(nights.map((night) => getClockSpan(night, 0))).toEqual([
       { start: -10, end: 420 },
@@ -51,7 +51,7 @@ describe('getClockSpan', () => {
     ]);
   });
 
-  it('keeps the bedtimes of a day sleeper on both sides of noon adjacent', () => {
+  test('keeps the bedtimes of a day sleeper on both sides of noon adjacent', () => {
     const nights = buildNights([
       { bedtime: '11:50', wake: '19:00' },
       { bedtime: '12:10', wake: '19:00' },
@@ -59,7 +59,7 @@ describe('getClockSpan', () => {
     expect(nights.map((night) => getClockSpan(night, 720).start)).toEqual([710, 730]);
   });
 
-  it('ends at the wall-clock wake time after an offset change', () => {
+  test('ends at the wall-clock wake time after an offset change', () => {
     const session = buildSession('2026-03-28T23:00Z', '2026-03-29T07:00+01:00');
     const { night } = buildSleepDay('2026-03-29', [session]);
     expect(getClockSpan(night, 0)).toEqual({ start: -60, end: 420 });

@@ -2,7 +2,7 @@ import { computeBaseline, getBaselinePosition } from '@/domain/baselines';
 import { computeCircularStats, roundHalfUp } from '@/domain/statistics';
 
 describe('roundHalfUp', () => {
-  it.each([
+  test.each([
     [42.5, 0, 43],
     [42.49, 0, 42],
     [1.005, 2, 1.01],
@@ -13,17 +13,17 @@ describe('roundHalfUp', () => {
 });
 
 describe('computeCircularStats', () => {
-  it('averages 23:50 and 00:10 to midnight, 10 minutes either way', () => {
+  test('averages 23:50 and 00:10 to midnight, 10 minutes either way', () => {
     expect(computeCircularStats([1430, 10])).toEqual({ mean: 0, sd: expect.closeTo(10, 1) });
   });
 
-  it('gives identical times no spread', () => {
+  test('gives identical times no spread', () => {
     expect(computeCircularStats([1380, 1380, 1380]).sd).toBeCloseTo(0);
   });
 });
 
 describe('baselines', () => {
-  it('uses the sample SD and skips missing values', () => {
+  test('uses the sample SD and skips missing values', () => {
     expect(computeBaseline([1, 2, null, 3, 4, 5, 6, 7])).toEqual({
       mean: 4,
       sd: Math.sqrt(28 / 6),
@@ -31,11 +31,11 @@ describe('baselines', () => {
     });
   });
 
-  it('needs 7 values', () => {
+  test('needs 7 values', () => {
     expect(computeBaseline([1, 2, 3, 4, 5, 6, null])).toBeNull();
   });
 
-  it.each([
+  test.each([
     [65.1, 'above'],
     [65, 'usual'],
     [55, 'usual'],

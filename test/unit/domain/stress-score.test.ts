@@ -18,7 +18,7 @@ function scoreNight(nightSession, spans, restingHr = RESTING_HR) {
 }
 
 describe('the stress window', () => {
-  it.each([
+  test.each([
     { minutesFromOnset: -121, isCounted: false },
     { minutesFromOnset: -120, isCounted: true },
     { minutesFromOnset: -119, isCounted: true },
@@ -33,14 +33,14 @@ describe('the stress window', () => {
     },
   );
 
-  it('starts on the date before when onset is just after midnight', () => {
+  test('starts on the date before when onset is just after midnight', () => {
     expect(scoreNight(session, [AT_REST])).toMatchObject({
       timeWindow: { start: Date.parse('2027-01-06T22:30Z'), end: Date.parse('2027-01-07T08:30Z') },
       readingCount: 600,
     });
   });
 
-  it('spans 120 elapsed minutes across a clock change', () => {
+  test('spans 120 elapsed minutes across a clock change', () => {
     const afterChange = buildSession('2026-03-29T03:30+02:00', '2026-03-29T09:30+02:00');
     const spans = [
       ['2026-03-28T12:00Z', 1440, RESTING_HR],
@@ -53,32 +53,32 @@ describe('the stress window', () => {
 });
 
 describe('scoreStress', () => {
-  it('scores a mean of 10 beats above resting as 63', () => {
+  test('scores a mean of 10 beats above resting as 63', () => {
     expect(scoreNight(session, [AT_REST], RESTING_HR - 10)).toMatchObject({
       meanExcess: 10,
       value: 63,
     });
   });
 
-  it('counts minutes below resting as zero', () => {
+  test('counts minutes below resting as zero', () => {
     expect(scoreNight(session, [AT_REST], RESTING_HR + 5).value).toBe(0);
   });
 
-  it('case 12: gives no score for 20 minutes of a 600-minute window', () => {
+  test('case 12: gives no score for 20 minutes of a 600-minute window', () => {
     expect(scoreNight(session, [[ONSET, 20, 60]])).toEqual({
       value: null,
       absence: { reason: 'insufficientHeartRate', readingCount: 20, windowMin: 600 },
     });
   });
 
-  it.each([
+  test.each([
     [419, null],
     [420, 39],
   ])('needs 70%% coverage: %d of 600 minutes gives %s', (readingCount, expected) => {
     expect(scoreNight(session, [[ONSET, readingCount, 60]]).value).toBe(expected);
   });
 
-  it('names a missing resting heart rate', () => {
+  test('names a missing resting heart rate', () => {
     expect(scoreNight(session, [AT_REST], null).absence).toEqual({
       reason: 'missingInputs',
       inputs: ['restingHr'],

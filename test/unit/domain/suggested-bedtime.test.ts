@@ -13,11 +13,11 @@ function parseTime(time) {
 }
 
 describe('suggestBedtime', () => {
-  it('counts the goal back from the usual wake time, across midnight', () => {
+  test('counts the goal back from the usual wake time, across midnight', () => {
     expect(suggestForNights(repeatNight(7)).minuteOfDay).toBe(parseTime('23:00'));
   });
 
-  it('adds a seventh of the shortfall, divides by efficiency and rounds to 5 minutes', () => {
+  test('adds a seventh of the shortfall, divides by efficiency and rounds to 5 minutes', () => {
     const nights = repeatNight(7, { bedtime: '22:30', asleepMin: 459 });
     expect(suggestForNights(nights)).toMatchObject({
       catchUpMin: 21,
@@ -28,7 +28,7 @@ describe('suggestBedtime', () => {
     });
   });
 
-  it('limits the catch-up to 30 minutes', () => {
+  test('limits the catch-up to 30 minutes', () => {
     const nights = [
       ...repeatNight(7, { bedtime: '22:00' }),
       ...repeatNight(7, { bedtime: '00:00' }),
@@ -40,13 +40,13 @@ describe('suggestBedtime', () => {
     });
   });
 
-  it('does not shorten the night after a surplus', () => {
+  test('does not shorten the night after a surplus', () => {
     expect(suggestForNights(repeatNight(7, { bedtime: '22:00' })).minuteOfDay).toBe(
       parseTime('23:00'),
     );
   });
 
-  it.each([
+  test.each([
     ['23:30', '22:30'],
     ['00:30', '23:30'],
     ['00:57', '00:00'],
@@ -58,7 +58,7 @@ describe('suggestBedtime', () => {
     });
   });
 
-  it.each([200, 0])(
+  test.each([200, 0])(
     'keeps that limit when %i minutes asleep imply over a day in bed',
     (asleepMin) => {
       expect(suggestForNights(repeatNight(7, { asleepMin }), 660).minuteOfDay).toBe(
@@ -67,12 +67,12 @@ describe('suggestBedtime', () => {
     },
   );
 
-  it('suggests a morning bedtime to a day sleeper', () => {
+  test('suggests a morning bedtime to a day sleeper', () => {
     const nights = repeatNight(7, { bedtime: '08:30', wake: '16:20' });
     expect(suggestForNights(nights).minuteOfDay).toBe(parseTime('08:10'));
   });
 
-  it('averages wake times on both sides of midnight to midnight', () => {
+  test('averages wake times on both sides of midnight to midnight', () => {
     const nights = [
       ...repeatNight(2, { bedtime: '16:10', wake: '00:10' }),
       ...repeatNight(2, { bedtime: '15:50', wake: '23:50' }),
@@ -83,12 +83,12 @@ describe('suggestBedtime', () => {
     });
   });
 
-  it('takes the usual wake time from the last 14 nights', () => {
+  test('takes the usual wake time from the last 14 nights', () => {
     const nights = [{ wake: '12:00' }, ...repeatNight(7, { wake: '08:00' }), ...repeatNight(7)];
     expect(suggestForNights(nights).usualWake).toBe(parseTime('07:30'));
   });
 
-  it('returns null below 3 nights', () => {
+  test('returns null below 3 nights', () => {
     expect(suggestForNights(repeatNight(2))).toBeNull();
   });
 });

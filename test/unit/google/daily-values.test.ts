@@ -1,4 +1,4 @@
-import { createHarness, createJsonResponse, createPage, readPoints } from './support/harness';
+import { createHarness, readPoints } from './support/harness';
 import {
   createActiveMinutesPoint,
   createHrvPoint,
@@ -10,6 +10,7 @@ import {
   DATE,
   toWireDate,
 } from './support/points';
+import { createJsonResponse, createPage } from './support/responses';
 
 async function readValues(type, points) {
   const { records, rejectedCount } = await readPoints(type, points);

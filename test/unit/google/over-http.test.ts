@@ -1,48 +1,23 @@
-import { join } from 'node:path';
 import { DATA_TYPES, SCOPES } from '@/domain/data-types';
 import { DAY_MS, expandRange, splitRange } from '@/domain/dates';
+import { getStandInEndpoints } from '@dev/health-service/endpoints';
 import { startHealthService } from '@dev/health-service/server';
-import { getWearerEndTime, loadWearerFile } from '@dev/health-service/wearer';
+import { getWearerEndTime } from '@dev/health-service/wearer';
 import { createFormSignIn } from '@dev/node/form-sign-in';
 import { createSimulatedClock } from '@dev/node/simulated-clock';
-import { createHarness, RANGE } from './support/harness';
-import { DATE } from './support/points';
+import { TODAY } from '@test/support/dates';
+import { describeWithData, loadRealWearer } from '@test/support/recorded-data';
+import { createWearer } from '@test/support/wearers';
+import { createHarness } from './support/harness';
 
-const dataDirectory = process.env.DAWNLINE_DATA;
-const testWithData = dataDirectory ? test : test.skip;
-
-const WEARER = {
-  id: 'one-day',
-  timeZone: 'UTC',
-  ...RANGE,
-  sleep: [
-    {
-      id: 'night',
-      start: `${DATE}T00:00:00Z`,
-      end: `${DATE}T07:00:00Z`,
-      startOffsetMin: 0,
-      endOffsetMin: 0,
-      main: true,
-      type: 'stages',
-      minutesAsleep: 390,
-      stageMinutes: { deep: 70, light: 230, rem: 90, wake: 30 },
-    },
+const WEARER = createWearer({
+  dayCount: 1,
+  overrides: { 0: { hrvMs: 47.5, vo2max: 44.1, zoneMin: { fatBurn: 30, cardio: 10, peak: 0 } } },
+  heartRate: [{ start: `${TODAY}T00:00:00Z`, bpm: [55, null, 57] }],
+  workouts: [
+    { id: 'run', type: 'Run', start: `${TODAY}T17:00:00Z`, offsetMin: 0, durationMin: 40 },
   ],
-  days: [
-    {
-      date: DATE,
-      steps: 8000,
-      activeMin: { light: 150, moderate: 20, vigorous: 5 },
-      zoneMin: { fatBurn: 30, cardio: 10, peak: 0 },
-      restingHr: 58,
-      hrvMs: 47.5,
-      weightKg: 72.6,
-      vo2max: 44.1,
-    },
-  ],
-  heartRate: [{ start: `${DATE}T00:00:00Z`, bpm: [55, null, 57] }],
-  workouts: [{ id: 'run', type: 'Run', start: `${DATE}T17:00:00Z`, offsetMin: 0, durationMin: 40 }],
-};
+});
 
 let service;
 
@@ -56,12 +31,7 @@ async function signIn({ wearer = WEARER, login = undefined } = {}) {
     clock,
     fetch,
     redirectUri: `${url}/redirect`,
-    endpoints: {
-      authorization: `${url}/authorize`,
-      token: `${url}/token`,
-      revocation: `${url}/revoke`,
-      api: `${url}/v4`,
-    },
+    endpoints: getStandInEndpoints(url),
     signInBrowser: createFormSignIn({ login }),
   });
   const { tokens } = await harness.source.authorize(SCOPES);
@@ -119,14 +89,12 @@ test('reads every data type from the stand-in service', async () => {
   expectHistoryToMatch(await fetchHistory(WEARER), WEARER);
 });
 
-testWithData.each(['A', 'B', 'C', 'D'])(
-  'reads the whole history of wearer %s',
-  async (name) => {
-    const wearer = loadWearerFile(join(dataDirectory, 'wearers', `wearer-${name}.json.gz`));
+describeWithData('real wearers', () => {
+  test.each(['A', 'B', 'C', 'D'])('reads the whole history of wearer %s', async (name) => {
+    const wearer = loadRealWearer(name);
     expectHistoryToMatch(await fetchHistory(wearer), wearer);
-  },
-  30_000,
-);
+  });
+});
 
 test('refreshes an expired access token', async () => {
   const { fetchRange, clock } = await signIn();

@@ -1,12 +1,7 @@
 import { DATA_TYPES } from '@/domain/data-types';
-import {
-  createErrorResponse,
-  createHarness,
-  createJsonResponse,
-  createPage,
-  readBody,
-} from './support/harness';
+import { createHarness, readBody } from './support/harness';
 import { createHrvPoint, POINT_BUILDERS } from './support/points';
+import { createErrorResponse, createJsonResponse, createPage } from './support/responses';
 
 test.each(DATA_TYPES)('case 23: %s follows an empty page that carries a token', async (type) => {
   const pages = [

@@ -1,14 +1,10 @@
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { SCOPES } from '@/domain/data-types';
 import { getTrailingRange } from '@/domain/dates';
-import { createHarness, createJsonResponse, readBody, readDevice } from './support/harness';
+import { describeWithData, readDataFile } from '@test/support/recorded-data';
+import { createHarness, readBody, readDevice } from './support/harness';
+import { createJsonResponse } from './support/responses';
 
-const dataDirectory = process.env.DAWNLINE_DATA;
-const describeWithData = dataDirectory ? describe : describe.skip;
-
-const loadSample = (name) =>
-  JSON.parse(readFileSync(join(dataDirectory, 'provider', 'samples', `${name}.json`), 'utf8'));
+const loadSample = (name) => JSON.parse(readDataFile(`provider/samples/${name}.json`));
 
 describeWithData('published response bodies', () => {
   test.each([

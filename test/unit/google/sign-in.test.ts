@@ -1,15 +1,9 @@
 import { SCOPES } from '@/domain/data-types';
 import { HOUR_MS } from '@/domain/dates';
 import { getGoogleRedirect } from '@/services/health/google/redirect';
-import {
-  createErrorResponse,
-  createHarness,
-  createJsonResponse,
-  createTokenResponse,
-  flushPromises,
-  NOW,
-  STORED_TOKENS,
-} from './support/harness';
+import { yieldToEventLoop } from '@test/support/async';
+import { createHarness, NOW, STORED_TOKENS } from './support/harness';
+import { createErrorResponse, createJsonResponse, createTokenResponse } from './support/responses';
 
 const toScopeUrl = (name) => `https://www.googleapis.com/auth/googlehealth.${name}.readonly`;
 const createBrowser = (response) => ({ requestCode: jest.fn(async () => response) });
@@ -125,7 +119,7 @@ describe('authorize', () => {
   async function listRevokedTokens(handleApi) {
     const { result, oauthRequests } = startSignIn({ handleApi });
     await expect(result).rejects.toThrow();
-    await flushPromises();
+    await yieldToEventLoop();
     return oauthRequests.filter(({ path }) => path === '/revoke').map(({ form }) => form.token);
   }
 

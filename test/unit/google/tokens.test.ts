@@ -1,15 +1,8 @@
 import { inspect } from 'node:util';
 import { DAY_MS, HOUR_MS } from '@/domain/dates';
-import {
-  createDeferred,
-  createErrorResponse,
-  createHarness,
-  createJsonResponse,
-  createTokenResponse,
-  flushPromises,
-  NOW,
-  STORED_TOKENS,
-} from './support/harness';
+import { createDeferred, yieldToEventLoop } from '@test/support/async';
+import { createHarness, NOW, STORED_TOKENS } from './support/harness';
+import { createErrorResponse, createJsonResponse, createTokenResponse } from './support/responses';
 
 const refuseStoredToken = ({ headers }) =>
   headers.Authorization === 'Bearer access-1' ? createErrorResponse(401) : createJsonResponse({});
@@ -23,7 +16,7 @@ async function startPendingRefresh() {
     handleOAuth: () => response.promise,
   });
   const result = harness.fetchRange();
-  await flushPromises();
+  await yieldToEventLoop();
   return { ...harness, result, sendTokenResponse: response.resolve };
 }
 
@@ -155,7 +148,7 @@ test('an abort rejects its caller without cancelling the shared refresh', async 
   controller.abort();
   await expect(result).rejects.toMatchObject({ kind: 'aborted' });
   sendTokenResponse(createTokenResponse());
-  await flushPromises();
+  await yieldToEventLoop();
   expect(await tokenStore.load()).toMatchObject({ accessToken: 'access-2' });
 });
 

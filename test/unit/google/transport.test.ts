@@ -1,12 +1,7 @@
 import { DAY_MS, MINUTE_MS } from '@/domain/dates';
-import {
-  createDeferred,
-  createErrorResponse,
-  createHarness,
-  createJsonResponse,
-  flushPromises,
-  NOW,
-} from './support/harness';
+import { createDeferred, yieldToEventLoop } from '@test/support/async';
+import { createHarness, NOW } from './support/harness';
+import { createErrorResponse, createJsonResponse } from './support/responses';
 
 const createHtmlResponse = (status) => new Response('<html></html>', { status });
 const createPendingResponse = () => createDeferred().promise;
@@ -68,7 +63,7 @@ describe('abort', () => {
       handleApi: createPendingResponse,
     });
     const result = fetchRange();
-    await flushPromises();
+    await yieldToEventLoop();
     controller.abort();
     await expect(result).rejects.toMatchObject({ kind: 'aborted' });
     expect(apiRequests[0].signal.aborted).toBe(true);
@@ -78,7 +73,7 @@ describe('abort', () => {
     const harness = createHarness();
     await sendRequests(harness, 150);
     const result = harness.fetchRange();
-    await flushPromises();
+    await yieldToEventLoop();
     harness.controller.abort();
     await expect(result).rejects.toMatchObject({ kind: 'aborted' });
   });
@@ -90,12 +85,12 @@ describe('rate limit', () => {
     await sendRequests(harness, 10);
     harness.clock.advanceBy(40_000);
     const results = sendRequests(harness, 160);
-    await flushPromises();
+    await yieldToEventLoop();
 
     const requestCounts = [];
     for (const elapsedMs of [59_999, 60_000, 99_999, 100_000]) {
       harness.clock.advanceTo(NOW + elapsedMs);
-      await flushPromises();
+      await yieldToEventLoop();
       requestCounts.push(harness.apiRequests.length);
     }
     await results;

@@ -8,16 +8,16 @@ function listInvalidFields(overrides) {
 }
 
 describe('entryFieldsSchema', () => {
-  it('counts lengths in code points', () => {
+  test('counts lengths in code points', () => {
     expect(listInvalidFields({ note: '😴'.repeat(1000), tags: ['😴'.repeat(30)] })).toEqual([]);
   });
 
-  it('removes U+0000 and keeps the text after it', () => {
+  test('removes U+0000 and keeps the text after it', () => {
     const entry = buildJournalEntry('2027-01-07', { note: 'Slept\0 well', tags: ['\0 sau\0na'] });
     expect(entryFieldsSchema.parse(entry)).toMatchObject({ note: 'Slept well', tags: ['sauna'] });
   });
 
-  it.each([
+  test.each([
     ['localDate', '2027-02-30'],
     ['mood', 0],
     ['mood', 2.5],
@@ -32,7 +32,7 @@ describe('entryFieldsSchema', () => {
 describe('addTag', () => {
   const knownTags = listKnownTags(['Café', 'Fußball']);
 
-  it.each([
+  test.each([
     ['  Late Meal ', 'Late Meal'],
     ['Caffeine  LATE', 'caffeine late'],
     ['cafe\u0301', 'Café'],
@@ -41,7 +41,7 @@ describe('addTag', () => {
     expect(addTag([], text, knownTags)).toEqual([expectedTag]);
   });
 
-  it.each(['', '  ', 'TRAVEL'])('adds nothing to a travel entry for %j', (text) => {
+  test.each(['', '  ', 'TRAVEL'])('adds nothing to a travel entry for %j', (text) => {
     expect(addTag(['travel'], text, knownTags)).toEqual(['travel']);
   });
 });

@@ -1,7 +1,7 @@
 import { getTrailingRange, listDates } from '@/domain/dates';
 import { computeTagPattern, listPatternTags } from '@/domain/journal/patterns';
 import { computeCriticalValue, computeWelchInterval } from '@/domain/journal/welch-interval';
-import { measureFalsePositiveRate } from './false-positive-rate';
+import { measureFalsePositiveRate } from '@test/support/false-positive-rate';
 
 const DATES = listDates(getTrailingRange('2027-01-06', 90));
 const NO_VALUES = { sleepScore: null, stress: null, hrvMs: null, restingHr: null, readiness: null };
@@ -41,7 +41,7 @@ test('the interval matches SciPy’s Welch interval at 99%', () => {
 describe('computeTagPattern', () => {
   const USUAL_VALUES = [54, 55, 56, 55, 54, 56];
 
-  it.each([
+  test.each([
     { taggedValues: [60, 61, 62, 60, 61], direction: 'higher' },
     { taggedValues: [50, 51, 49, 50, 51], direction: 'lower' },
     { taggedValues: [55, 58, 54, 57, 56], direction: null },
@@ -49,14 +49,14 @@ describe('computeTagPattern', () => {
     expect(compareRestingHr(taggedValues, USUAL_VALUES).comparison.direction).toBe(direction);
   });
 
-  it('needs five values of the metric on each side', () => {
+  test('needs five values of the metric on each side', () => {
     expect(compareRestingHr([60, 61, 62, 60, null], USUAL_VALUES)).toMatchObject({
       nightCounts: { tagged: 4, untagged: 6 },
       comparison: null,
     });
   });
 
-  it('gives no interval and no finding when neither side varies', () => {
+  test('gives no interval and no finding when neither side varies', () => {
     expect(compareRestingHr(Array(5).fill(56), Array(5).fill(55)).comparison).toEqual({
       means: { tagged: 56, untagged: 55 },
       interval: null,
@@ -64,13 +64,13 @@ describe('computeTagPattern', () => {
     });
   });
 
-  it('gives no finding when one side repeats a usual value', () => {
+  test('gives no finding when one side repeats a usual value', () => {
     const untaggedValues = Array.from({ length: 60 }, (_, index) => 55 + (index % 2));
 
     expect(compareRestingHr(Array(5).fill(55), untaggedValues).comparison.direction).toBeNull();
   });
 
-  it('counts a date once, as tagged if any of its check-ins has the tag', () => {
+  test('counts a date once, as tagged if any of its check-ins has the tag', () => {
     const checkIns = [[], ['alcohol'], ['alcohol'], []].map((tags) =>
       buildCheckIn(0, tags, { stress: 20 }),
     );
@@ -78,7 +78,7 @@ describe('computeTagPattern', () => {
     expect(computeTagPattern(checkIns, 'alcohol').nightCounts).toEqual({ tagged: 1, untagged: 0 });
   });
 
-  it('matches the tag without case', () => {
+  test('matches the tag without case', () => {
     const checkIns = ['Sauna', 'SAUNA'].map((tag, index) =>
       buildCheckIn(index, [tag], { stress: 0 }),
     );
@@ -86,14 +86,14 @@ describe('computeTagPattern', () => {
     expect(computeTagPattern(checkIns, 'sauna').nightCounts).toEqual({ tagged: 2, untagged: 0 });
   });
 
-  it('counts a night without values on neither side', () => {
+  test('counts a night without values on neither side', () => {
     expect(computeTagPattern([buildCheckIn(0, ['travel'])], 'travel')).toMatchObject({
       nightCounts: { tagged: 0, untagged: 0 },
       unrecordedNightCount: 1,
     });
   });
 
-  it('finds a difference for a random tag in at most 7% of runs', () => {
+  test('finds a difference for a random tag in at most 7% of runs', () => {
     const generateCheckIns = ({ drawNormal }) =>
       DATES.map((_, index) =>
         buildCheckIn(index, [], {

@@ -12,9 +12,9 @@ import { computeTagPattern } from '@/domain/journal/patterns';
 import { openLibsqlDriver } from '@dev/node/libsql-driver';
 import { buildDays, buildJournalEntry } from '@test/support/records';
 
-const TODAY = '2027-01-01';
+const LAST_DATE = '2027-01-01';
 
-/** Stores `entries`, and one resting heart rate per day up to `TODAY`. */
+/** Stores `entries`, and one resting heart rate per day up to `LAST_DATE`. */
 async function openJournal(entries, restingHrValues = []) {
   const database = await openDatabase(openLibsqlDriver());
   const days = restingHrValues.map((restingHr) => ({
@@ -25,14 +25,14 @@ async function openJournal(entries, restingHrValues = []) {
   }));
   await database.write(async (transaction) => {
     await saveJournalEntries(transaction, entries);
-    await insertRows(transaction, dailyMetrics, buildDays(TODAY, days));
+    await insertRows(transaction, dailyMetrics, buildDays(LAST_DATE, days));
   });
   return database.reader;
 }
 
 test('pages hold every entry once, by date and then by creation time', async () => {
   const newestFirst = Array.from({ length: 250 }, (_, index) =>
-    buildJournalEntry(addDays(TODAY, -Math.floor(index / 3)), {
+    buildJournalEntry(addDays(LAST_DATE, -Math.floor(index / 3)), {
       id: `entry-${index}`,
       createdAt: 3 - (index % 3),
     }),
@@ -58,19 +58,21 @@ test('used tags are listed once, the most recently saved first', async () => {
 
 test('a check-in is paired with the values of the next date', async () => {
   const orm = await openJournal(
-    [buildJournalEntry('2026-12-31'), buildJournalEntry(TODAY)],
+    [buildJournalEntry('2026-12-31'), buildJournalEntry(LAST_DATE)],
     [55, 61],
   );
 
   expect(await readCheckInNights(orm)).toMatchObject([
-    { localDate: TODAY, restingHr: null },
+    { localDate: LAST_DATE, restingHr: null },
     { localDate: '2026-12-31', restingHr: 61 },
   ]);
 });
 
 test('case 28: dates without a check-in count on neither side', async () => {
   const entries = Array.from({ length: 7 }, (_, index) =>
-    buildJournalEntry(addDays(TODAY, -10 * (index + 1)), { tags: index < 3 ? ['alcohol'] : [] }),
+    buildJournalEntry(addDays(LAST_DATE, -10 * (index + 1)), {
+      tags: index < 3 ? ['alcohol'] : [],
+    }),
   );
   const orm = await openJournal(entries, Array(100).fill(55));
 

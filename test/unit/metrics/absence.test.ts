@@ -24,7 +24,7 @@ function getMessage(metricKey, reportOverrides, timing = THIS_MORNING) {
 }
 
 describe('a day without any sleep', () => {
-  it.each([
+  test.each([
     [THIS_MORNING, 'Night in progress'],
     [{ isToday: true, isBeforeNoon: false }, 'No data for this day'],
     [{ isToday: false, isBeforeNoon: true }, 'No data for this day'],
@@ -32,13 +32,13 @@ describe('a day without any sleep', () => {
     expect(getMessage('sleepScore', {}, timing)).toBe(expected);
   });
 
-  it('does not wait for a night without a band', () => {
+  test('does not wait for a night without a band', () => {
     expect(getMessage('sleepScore', { mayHaveBand: false })).toBe('No data for this day');
   });
 });
 
 describe('readiness with a short baseline', () => {
-  it.each([
+  test.each([
     ['hrvMs', 'Loading history'],
     ['sleep', 'Building baseline (5/7)'],
   ])('while earlier %s loads says "%s"', (type, expected) => {

@@ -14,7 +14,7 @@ function describeDay(overrides, sleepBaseline = SLEEP_BASELINE) {
 }
 
 describe('describeReadinessDrivers', () => {
-  it.each([
+  test.each([
     [{ hrvMs: 51, sleep: 88 }, 'HRV and resting heart rate are steady.'],
     [{ restingHr: 58 }, 'Resting heart rate is up.'],
     [{ hrvMs: 56, restingHr: 53 }, 'HRV is up and resting heart rate is down.'],
@@ -25,11 +25,11 @@ describe('describeReadinessDrivers', () => {
     expect(describeDay(overrides)).toBe(expected);
   });
 
-  it('does not name sleep without a sleep baseline', () => {
+  test('does not name sleep without a sleep baseline', () => {
     expect(describeDay({ hrvMs: 44, sleep: 40 }, null)).toBe('HRV is down.');
   });
 
-  it('does not name a difference that rounds to zero', () => {
+  test('does not name a difference that rounds to zero', () => {
     const baselineDays = [55, 55, 55, 55, 56, 56, 56].map((restingHr) => ({
       hrvMs: 50,
       restingHr,

@@ -13,7 +13,7 @@ const IDLE = {
 const JOB = advanceJob(createJob('backfill', getTrailingRange('2027-01-07', 90)), '2026-11-27');
 
 describe('getSyncChipContent', () => {
-  it.each([
+  test.each([
     ['Synced 5 min ago', 'idle', {}],
     ['Not synced yet', 'idle', { lastSyncAt: null }],
     ['Syncing…', 'working', { isReadingToday: true, problem: 'offline' }],

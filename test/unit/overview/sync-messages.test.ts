@@ -8,11 +8,11 @@ const CONTEXT = {
 };
 
 describe('describeSyncProblem', () => {
-  it('gives the next try at the offset that applies at that time', () => {
+  test('gives the next try at the offset that applies at that time', () => {
     expect(describeSyncProblem('rateLimited', CONTEXT).message).toBe('Next try at 02:10.');
   });
 
-  it('gives the next try in the 12-hour clock', () => {
+  test('gives the next try in the 12-hour clock', () => {
     const context = { ...CONTEXT, timeZone: 'America/New_York', clock: '12' };
     expect(describeSyncProblem('unavailable', context).message).toBe('Next try at 9:10 PM.');
   });

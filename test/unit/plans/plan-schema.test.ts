@@ -19,7 +19,7 @@ function listErrors(overrides) {
 }
 
 describe('parseTarget', () => {
-  it.each([
+  test.each([
     '10000',
     '10,000',
     '10.000',
@@ -33,7 +33,7 @@ describe('parseTarget', () => {
     expect(parseTarget(createInput('steps', { amount }))).toEqual({ target: 10_000 });
   });
 
-  it.each([
+  test.each([
     ['', 'The target must be greater than 0.'],
     ['0', 'The target must be greater than 0.'],
     ['-5', 'The target must be greater than 0.'],
@@ -45,38 +45,38 @@ describe('parseTarget', () => {
     expect(parseTarget(createInput('steps', { amount }))).toEqual({ error });
   });
 
-  it('reads blank minutes of a sleep target as zero', () => {
+  test('reads blank minutes of a sleep target as zero', () => {
     expect(parseTarget(createInput('sleepMin', { hours: '8', minutes: '' }))).toEqual({
       target: 480,
     });
   });
 
-  it('rejects 60 or more minutes in a sleep target', () => {
+  test('rejects 60 or more minutes in a sleep target', () => {
     expect(parseTarget(createInput('sleepMin', { minutes: '75' }))).toEqual({
       error: 'Minutes must be from 0 to 59.',
     });
   });
 
-  it('stores a midnight bedtime as 720 minutes after noon', () => {
+  test('stores a midnight bedtime as 720 minutes after noon', () => {
     expect(parseTarget(createInput('bedtime', { minuteOfDay: 0 }))).toEqual({ target: 720 });
   });
 
-  it.each(PLAN_METRICS)('returns an unedited %s target unchanged', (metric) => {
+  test.each(PLAN_METRICS)('returns an unedited %s target unchanged', (metric) => {
     expect(parseTarget(createInput(metric))).toEqual({ target: DEFAULT_TARGETS[metric] });
   });
 });
 
 describe('planFormSchema', () => {
-  it('counts the title in code points', () => {
+  test('counts the title in code points', () => {
     expect(listErrors({ title: '🏃'.repeat(60) })).toEqual([]);
   });
 
-  it('removes U+0000 from the title and keeps the text after it', () => {
+  test('removes U+0000 from the title and keeps the text after it', () => {
     const values = { title: 'Long\0 walks', days: [1], active: true, goal: createInput('steps') };
     expect(planFormSchema.parse(values).title).toBe('Long walks');
   });
 
-  it('reports every invalid field at once', () => {
+  test('reports every invalid field at once', () => {
     expect(
       listErrors({ title: ' ', days: [], goal: createInput('steps', { amount: '0' }) }),
     ).toEqual([

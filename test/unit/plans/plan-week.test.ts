@@ -22,7 +22,7 @@ function evaluateWeek(plan, { values = [], sessions = [], workouts = [], today =
 describe('evaluatePlanWeek', () => {
   const stepsPlan = { metric: 'steps', target: 10_000 };
 
-  it('counts only the chosen days that met the target', () => {
+  test('counts only the chosen days that met the target', () => {
     const values = Array(7).fill({ steps: 12_000 });
 
     expect(evaluateWeek(stepsPlan, { values, today: WEEK.to })).toMatchObject({
@@ -31,7 +31,7 @@ describe('evaluatePlanWeek', () => {
     });
   });
 
-  it('distinguishes met, missed, no data and still to come', () => {
+  test('distinguishes met, missed, no data and still to come', () => {
     const values = [{ steps: 10_000 }, { steps: 9999 }, {}, { steps: 200 }];
 
     expect(evaluateWeek(stepsPlan, { values }).statuses).toEqual([
@@ -45,7 +45,7 @@ describe('evaluatePlanWeek', () => {
     ]);
   });
 
-  it('decides today’s sleep target once the night is scored', () => {
+  test('decides today’s sleep target once the night is scored', () => {
     const values = [{}, {}, {}, { sleepMin: 400 }];
 
     expect(evaluateWeek({ metric: 'sleepMin', target: 450 }, { values }).statuses[3]).toBe(
@@ -53,7 +53,7 @@ describe('evaluatePlanWeek', () => {
     );
   });
 
-  it('misses a workout target only on a day that the band was worn', () => {
+  test('misses a workout target only on a day that the band was worn', () => {
     const records = {
       values: [{}, { steps: 5000 }, { steps: 0 }],
       workouts: [{ localDate: WEEK.from }],
@@ -66,7 +66,7 @@ describe('evaluatePlanWeek', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     ['2027-01-04T23:00Z', 'met'],
     ['2027-01-05T00:00Z', 'met'],
     ['2027-01-05T00:30Z', 'missed'],
@@ -77,7 +77,7 @@ describe('evaluatePlanWeek', () => {
     expect(statuses.slice(0, 2)).toEqual([expected, 'noData']);
   });
 
-  it('keeps yesterday’s bedtime open while its night is in progress', () => {
+  test('keeps yesterday’s bedtime open while its night is in progress', () => {
     const sessions = [
       buildSession('2027-01-06T23:00Z', '2027-01-07T05:50Z', { durationMin: null }),
     ];

@@ -1,14 +1,10 @@
 import { readProfile } from '@/db/profile.repository';
 import { DAY_MS } from '@/domain/dates';
 import { TOKEN_KEY } from '@/services/health/token-store';
+import { getPastDate } from '@test/support/dates';
 import { expectCleanHistory } from '@test/support/sync/clean-sync';
 import { createFixedHistory } from '@test/support/sync/fixed-history';
-import {
-  getPastDate,
-  openApp,
-  openBackfillingApp,
-  openSyncedApp,
-} from '@test/support/sync/harness';
+import { openApp, openBackfillingApp, openSyncedApp } from '@test/support/sync/harness';
 import { JOURNAL_ENTRY, readJournal, saveJournalEntry } from '@test/support/sync/journal-entry';
 
 const readTokens = (app) => app.device.secrets.getItem(TOKEN_KEY);
@@ -28,7 +24,7 @@ async function readAllRows({ connection }) {
 }
 
 describe('connect', () => {
-  it('stores neither a token nor the account id in the database or the settings', async () => {
+  test('stores neither a token nor the account id in the database or the settings', async () => {
     const app = await openSyncedApp();
 
     const storedText = JSON.stringify([await readAllRows(app), app.runtime.settings.get()]);
@@ -37,7 +33,7 @@ describe('connect', () => {
     expect(storedText).not.toMatch(/access-|account-1/);
   });
 
-  it('clears the tokens that an earlier install left', async () => {
+  test('clears the tokens that an earlier install left', async () => {
     const app = await openApp();
     await app.device.secrets.setItem(TOKEN_KEY, '{}');
 
@@ -46,7 +42,7 @@ describe('connect', () => {
     expect(await readTokens(app)).toBeNull();
   });
 
-  it('sets hasOwnData at launch when a kill left it unset beside a stored account', async () => {
+  test('sets hasOwnData at launch when a kill left it unset beside a stored account', async () => {
     const app = await openSyncedApp();
     app.device.keyValues.clearAll();
 
@@ -55,7 +51,7 @@ describe('connect', () => {
     expect(app.runtime.settings.get().hasOwnData).toBe(true);
   });
 
-  it('asks nothing when the same account reconnects', async () => {
+  test('asks nothing when the same account reconnects', async () => {
     const app = await openSyncedApp();
     const confirmReplace = jest.fn();
 
@@ -76,7 +72,7 @@ describe('connect as another account', () => {
     app.service.history = createFixedHistory(getPastDate(4));
   });
 
-  it('changes nothing when the user declines', async () => {
+  test('changes nothing when the user declines', async () => {
     const rowsBefore = await readAllRows(app);
 
     expect(await app.connect(async () => false)).toBe(false);
@@ -86,7 +82,7 @@ describe('connect as another account', () => {
     expect(app.service.revokedTokens).toEqual(['refresh-account-2']);
   });
 
-  it('replaces the history and keeps the journal when the user accepts', async () => {
+  test('replaces the history and keeps the journal when the user accepts', async () => {
     expect(await app.connect(async () => true)).toBe(true);
 
     await expectCleanHistory(app);
@@ -94,13 +90,13 @@ describe('connect as another account', () => {
     expect(app.service.revokedTokens).toEqual(['refresh-account-1']);
   });
 
-  it("leaves no free page with the other account's rows in the file", async () => {
+  test("leaves no free page with the other account's rows in the file", async () => {
     await app.connect(async () => true);
 
     expect(await app.connection.query('PRAGMA freelist_count', [])).toEqual([[0]]);
   });
 
-  it('also asks after a disconnect that kept the history', async () => {
+  test('also asks after a disconnect that kept the history', async () => {
     await app.runtime.account.disconnect({ deletesHistory: false });
 
     expect(await app.connect(async () => false)).toBe(false);
@@ -108,7 +104,7 @@ describe('connect as another account', () => {
 });
 
 describe('disconnect', () => {
-  it.each([
+  test.each([
     { deletesHistory: false, isRevoked: true },
     { deletesHistory: false, isRevoked: false },
     { deletesHistory: true, isRevoked: true },
@@ -125,7 +121,7 @@ describe('disconnect', () => {
     expect(await app.recordRequests(app.refresh)).toEqual([]);
   });
 
-  it('keeps the history on request', async () => {
+  test('keeps the history on request', async () => {
     const app = await openSyncedApp();
 
     await app.runtime.account.disconnect({ deletesHistory: false });
@@ -133,7 +129,7 @@ describe('disconnect', () => {
     await expectCleanHistory(app);
   });
 
-  it('deletes the history on request, and keeps the journal', async () => {
+  test('deletes the history on request, and keeps the journal', async () => {
     const app = await openSyncedApp();
     await saveJournalEntry(app);
 
@@ -142,7 +138,7 @@ describe('disconnect', () => {
     expect(Object.keys(await readAllRows(app)).sort()).toEqual(['journal_entries', 'profiles']);
   });
 
-  it('shows nothing as loading after a disconnect during the backfill', async () => {
+  test('shows nothing as loading after a disconnect during the backfill', async () => {
     const app = await openBackfillingApp();
 
     await app.runtime.account.disconnect({ deletesHistory: false });
@@ -154,7 +150,7 @@ describe('disconnect', () => {
     });
   });
 
-  it('finishes an interrupted backfill after a reconnect', async () => {
+  test('finishes an interrupted backfill after a reconnect', async () => {
     const app = await openBackfillingApp();
     await app.runtime.account.disconnect({ deletesHistory: false });
 
@@ -167,7 +163,7 @@ describe('disconnect', () => {
 });
 
 describe('delete all data', () => {
-  it('stays empty when the answers of a running sync arrive afterwards', async () => {
+  test('stays empty when the answers of a running sync arrive afterwards', async () => {
     const app = await openBackfillingApp();
     await saveJournalEntry(app);
     await app.runtime.saveDemographics({ birthYear: 1990, sex: 'female' });
@@ -182,7 +178,7 @@ describe('delete all data', () => {
     expect(app.runtime.account.isFirstSync.get()).toBe(false);
   });
 
-  it('deletes every row and reports no revocation when the tokens cannot be read', async () => {
+  test('deletes every row and reports no revocation when the tokens cannot be read', async () => {
     const app = await openSyncedApp();
     jest.spyOn(app.device.secrets, 'getItem').mockRejectedValue(new Error('DecryptException'));
 
@@ -192,7 +188,7 @@ describe('delete all data', () => {
     expect(await revocation).toBe(false);
   });
 
-  it('clears the settings even when the temporary files cannot be deleted', async () => {
+  test('clears the settings even when the temporary files cannot be deleted', async () => {
     const app = await openSyncedApp();
     jest.spyOn(app.device.files, 'deleteTemporaryFiles').mockRejectedValue(new Error('EBUSY'));
 

@@ -1,5 +1,6 @@
-import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
-import { openSyncedApp, TODAY, waitUntil } from '@test/support/sync/harness';
+import { waitUntil, yieldToEventLoop } from '@test/support/async';
+import { TODAY } from '@test/support/dates';
+import { openSyncedApp } from '@test/support/sync/harness';
 
 async function readAgeEstimates(app, birthYear) {
   await app.runtime.saveDemographics({ birthYear, sex: 'male' });
@@ -9,7 +10,7 @@ async function readAgeEstimates(app, birthYear) {
   return (await app.readHistory()).scores.map((day) => day.ageEstimate);
 }
 
-it('rescores the age of every day when the birth year changes', async () => {
+test('rescores the age of every day when the birth year changes', async () => {
   const app = await openSyncedApp();
 
   const youngerEstimates = await readAgeEstimates(app, 1990);
@@ -18,7 +19,7 @@ it('rescores the age of every day when the birth year changes', async () => {
   expect(olderEstimates).toEqual(youngerEstimates.map((age) => expect.closeTo(age + 5)));
 });
 
-it('rescores the age when the birth year changes during other local work', async () => {
+test('rescores the age when the birth year changes during other local work', async () => {
   const app = await openSyncedApp();
   void app.sync.runLocalWork();
   await yieldToEventLoop();

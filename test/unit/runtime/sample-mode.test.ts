@@ -1,10 +1,11 @@
 import { readDayReport } from '@/db/day-report.repository';
 import { HOUR_MS } from '@/domain/dates';
+import { TODAY } from '@test/support/dates';
 import { expectCleanHistory } from '@test/support/sync/clean-sync';
-import { openApp, openBackfillingApp, openSyncedApp, TODAY } from '@test/support/sync/harness';
+import { openApp, openBackfillingApp, openSyncedApp } from '@test/support/sync/harness';
 import { saveJournalEntry } from '@test/support/sync/journal-entry';
 
-it('neither reads nor writes the stored database', async () => {
+test('neither reads nor writes the stored database', async () => {
   const app = await openSyncedApp();
   const querySpy = jest.spyOn(app.connection, 'query');
 
@@ -18,7 +19,7 @@ it('neither reads nor writes the stored database', async () => {
   expect(querySpy).not.toHaveBeenCalled();
 });
 
-it('pauses a running sync, which continues after sample mode', async () => {
+test('pauses a running sync, which continues after sample mode', async () => {
   const app = await openBackfillingApp();
 
   const requests = await app.recordRequests(async () => {
@@ -34,7 +35,7 @@ it('pauses a running sync, which continues after sample mode', async () => {
   await expectCleanHistory(app);
 });
 
-it('ends when the user connects', async () => {
+test('ends when the user connects', async () => {
   const app = await openApp();
   await app.runtime.setSampleMode(true);
 

@@ -11,13 +11,13 @@ beforeEach(async () => {
   await tokenStore.save(STORED_TOKENS);
 });
 
-it('replaces the expected tokens', async () => {
+test('replaces the expected tokens', async () => {
   await tokenStore.compareAndSet(STORED_TOKENS, REFRESHED_TOKENS);
 
   expect(await tokenStore.load()).toEqual(REFRESHED_TOKENS);
 });
 
-it('keeps the tokens of a later sign-in', async () => {
+test('keeps the tokens of a later sign-in', async () => {
   const signInTokens = { accessToken: 'access-3', refreshToken: 'refresh-3', expiresAt: 3 };
   await tokenStore.save(signInTokens);
 
@@ -26,7 +26,7 @@ it('keeps the tokens of a later sign-in', async () => {
   expect(await tokenStore.load()).toEqual(signInTokens);
 });
 
-it('stays empty when it is cleared between the comparison and the write', async () => {
+test('stays empty when it is cleared between the comparison and the write', async () => {
   await Promise.all([
     tokenStore.compareAndSet(STORED_TOKENS, REFRESHED_TOKENS),
     tokenStore.clear(),

@@ -6,14 +6,9 @@ import {
   evaluateFormula,
   isArithmetic,
   roundAsCalculator,
-} from './calculator';
-import {
-  buildAgeScore,
-  buildReadinessScore,
-  buildSleepScore,
-  buildStressScore,
-  printScore,
-} from './score-builders';
+} from '@test/support/calculator';
+import { printScore } from '@test/support/print-score';
+import { buildAgeScore, buildReadinessScore, buildSleepScore, buildStressScore } from './builders';
 
 const PARAMETERS = { seed: 1, numRuns: 300 };
 

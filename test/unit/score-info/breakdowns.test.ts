@@ -1,13 +1,8 @@
 import { SCORE_KINDS } from '@/domain/scores/score-kinds';
 import { scoreStrain } from '@/domain/scores/strain-score';
 import { roundTotal } from '@/screens/app/score-info/breakdowns/precision';
-import {
-  buildAgeScore,
-  buildReadinessScore,
-  buildSleepScore,
-  buildStressScore,
-  printScore,
-} from './score-builders';
+import { printScore } from '@test/support/print-score';
+import { buildAgeScore, buildReadinessScore, buildSleepScore, buildStressScore } from './builders';
 
 const CONSTANT_DAYS = Array(30).fill({ hrvMs: 48, restingHr: 55 });
 

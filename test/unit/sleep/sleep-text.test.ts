@@ -12,7 +12,7 @@ describe('explainBalance', () => {
   const nights = [{ asleepMin: 392, napMin: 48 }, { wake: '07:30' }, { asleepMin: 400 }];
   const calculation = explainBalance(computeSleepBalance(buildSleepHistory(nights), 480));
 
-  it('prints each night against the goal', () => {
+  test('prints each night against the goal', () => {
     expect(listRowValues(calculation)).toEqual([
       '480 − (392 + 48) = 40',
       '480 − 510 = −30',
@@ -20,18 +20,18 @@ describe('explainBalance', () => {
     ]);
   });
 
-  it('subtracts a surplus in the total', () => {
+  test('subtracts a surplus in the total', () => {
     expect(calculation.total).toMatchObject({ formula: '40 − 30 + 80 = 90', value: '1h 30m' });
   });
 
-  it('has no total below 3 nights', () => {
+  test('has no total below 3 nights', () => {
     const balance = computeSleepBalance(buildSleepHistory(repeatNight(2)), 480);
     expect(explainBalance(balance).total).toBeNull();
   });
 });
 
 describe('explainBedtime', () => {
-  it('prints operands that reproduce each result', () => {
+  test('prints operands that reproduce each result', () => {
     const sleepDays = buildSleepHistory([{ asleepMin: 440 }, { asleepMin: 450 }, {}]);
     const bedtime = suggestBedtime(sleepDays, computeSleepBalance(sleepDays, 480));
     expect(listRowValues(explainBedtime(bedtime, '24'))).toEqual(
@@ -52,12 +52,12 @@ describe('describeMissingStages', () => {
     remMin: 80,
   });
 
-  it('names a night with stage minutes but no segments', () => {
+  test('names a night with stage minutes but no segments', () => {
     const { night } = buildSleepDay('2027-01-07', [staged]);
     expect(describeMissingStages(night).title).toBe('Totals only');
   });
 
-  it('gives the unstaged minutes of a split night', () => {
+  test('gives the unstaged minutes of a split night', () => {
     const unstaged = buildSession('2027-01-07T05:30Z', '2027-01-07T06:45Z', { isMain: false });
     const { night } = buildSleepDay('2027-01-07', [staged, unstaged]);
     expect(describeMissingStages(night).message).toContain('1 hour 15 minutes');

@@ -1,6 +1,6 @@
 import { computeSum } from '@/domain/statistics';
+import { WEARER } from '@test/support/fixed-wearer';
 import { getErrorReason, startAndSignIn } from './raw-client';
-import { WEARER } from './wearer-fixture';
 
 let service;
 let client;

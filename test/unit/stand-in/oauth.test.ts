@@ -1,6 +1,7 @@
 import { HOUR_MS } from '@/domain/dates';
 import { SCOPE_URLS } from '@dev/health-service/oauth/scopes';
 import { getWearerEndTime } from '@dev/health-service/wearer';
+import { WEARER } from '@test/support/fixed-wearer';
 import {
   createClient,
   exchangeCode,
@@ -11,7 +12,6 @@ import {
   startService,
   submitConsent,
 } from './raw-client';
-import { WEARER } from './wearer-fixture';
 
 describe('/authorize', () => {
   test('an empty form signs in as the wearer with every scope', async () => {

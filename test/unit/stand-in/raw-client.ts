@@ -1,7 +1,7 @@
 import { SCOPE_URLS } from '@dev/health-service/oauth/scopes';
 import { startHealthService } from '@dev/health-service/server';
 import { getWearerEndTime } from '@dev/health-service/wearer';
-import { WEARER } from './wearer-fixture';
+import { WEARER } from '@test/support/fixed-wearer';
 
 // These tests use plain fetch, so that they do not share the app client's assumptions.
 

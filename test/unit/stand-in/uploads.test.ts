@@ -1,5 +1,5 @@
+import { WEARER } from '@test/support/fixed-wearer';
 import { startAndSignIn } from './raw-client';
-import { WEARER } from './wearer-fixture';
 
 const startAt = (time) => startAndSignIn({ now: () => Date.parse(`2026-01-20T${time}+01:00`) });
 

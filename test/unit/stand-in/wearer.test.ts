@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { getWearerEndTime, loadWearerFile, shiftWearer } from '@dev/health-service/wearer';
-import { WEARER } from './wearer-fixture';
+import { WEARER } from '@test/support/fixed-wearer';
 
 const directory = mkdtempSync(join(tmpdir(), 'dawnline-wearer-'));
 afterAll(() => rmSync(directory, { recursive: true }));

@@ -1,7 +1,8 @@
 import { MINUTE_MS } from '@/domain/dates';
 import { startAutoSync } from '@/services/sync/auto-sync';
-import { getInstant } from '@test/support/sync/fixed-history';
-import { openSyncedApp, TODAY, TODAY_REQUEST_COUNT, waitUntil } from '@test/support/sync/harness';
+import { waitUntil } from '@test/support/async';
+import { getInstant, TODAY } from '@test/support/dates';
+import { openSyncedApp, TODAY_REQUEST_COUNT } from '@test/support/sync/harness';
 
 const NEW_STEP_COUNT = 12_000;
 
@@ -21,7 +22,7 @@ async function hasSynced(app) {
   return (await app.readDay(TODAY)).steps === NEW_STEP_COUNT;
 }
 
-it('syncs on a return to the app', async () => {
+test('syncs on a return to the app', async () => {
   const { app } = await launchApp();
 
   app.device.lifecycle.enterForeground();
@@ -29,7 +30,7 @@ it('syncs on a return to the app', async () => {
   expect(await hasSynced(app)).toBe(true);
 });
 
-it('repeats a read that timed out while the app was suspended', async () => {
+test('repeats a read that timed out while the app was suspended', async () => {
   const { app } = await launchApp();
   app.service.holdResponses();
   void app.sync.syncToday();
@@ -42,7 +43,7 @@ it('repeats a read that timed out while the app was suspended', async () => {
   expect(await hasSynced(app)).toBe(true);
 });
 
-it('reads the new date at midnight', async () => {
+test('reads the new date at midnight', async () => {
   const { app } = await launchApp({ now: '2027-01-07T23:58:00Z' });
 
   app.clock.advanceBy(MINUTE_MS);
@@ -53,7 +54,7 @@ it('reads the new date at midnight', async () => {
   expect((await app.readHistory()).scores.at(-1).localDate).toBe('2027-01-08');
 });
 
-it('completes a night 30 minutes after wake without a request', async () => {
+test('completes a night 30 minutes after wake without a request', async () => {
   const { app } = await launchApp({ now: getInstant(TODAY, 7) });
   expect((await app.readDay(TODAY)).sleepScore).toBeNull();
 
@@ -65,7 +66,7 @@ it('completes a night 30 minutes after wake without a request', async () => {
   expect(requests).toEqual([]);
 });
 
-it('retries when the backoff ends', async () => {
+test('retries when the backoff ends', async () => {
   const { app } = await launchApp({ faults: [{ kind: 'rateLimited', retryAfterMs: 90_000 }] });
 
   app.clock.advanceBy(89_000);
@@ -75,7 +76,7 @@ it('retries when the backoff ends', async () => {
   expect(await hasSynced(app)).toBe(true);
 });
 
-it('retries when the network returns', async () => {
+test('retries when the network returns', async () => {
   const { app } = await launchApp({ faults: [{ kind: 'offline' }] });
 
   app.device.network.setOnline(true);
@@ -84,7 +85,7 @@ it('retries when the network returns', async () => {
   expect(app.getOutcome().problem).toBeNull();
 });
 
-it('retries a minute after a timeout', async () => {
+test('retries a minute after a timeout', async () => {
   const { app } = await launchApp({ faults: [{ kind: 'offline' }] });
 
   app.clock.advanceBy(MINUTE_MS);
@@ -92,7 +93,7 @@ it('retries a minute after a timeout', async () => {
   expect(await hasSynced(app)).toBe(true);
 });
 
-it('starts no sync after it is stopped', async () => {
+test('starts no sync after it is stopped', async () => {
   const { app, stopAutoSync } = await launchApp({ faults: [{ kind: 'rateLimited' }] });
 
   stopAutoSync();

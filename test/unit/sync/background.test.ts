@@ -2,15 +2,10 @@ import { readDailyMetrics } from '@/db/daily-metrics.repository';
 import { DAY_MS, HOUR_MS } from '@/domain/dates';
 import { createLauncher } from '@/services/runtime/launcher';
 import { installWriteCounter } from '@dev/node/write-counter';
-import {
-  getPastDate,
-  openApp,
-  openSyncedApp,
-  TODAY,
-  TODAY_REQUEST_COUNT,
-} from '@test/support/sync/harness';
+import { getPastDate, TODAY } from '@test/support/dates';
+import { openApp, openSyncedApp, TODAY_REQUEST_COUNT } from '@test/support/sync/harness';
 
-it('acceptance 7: keeps the rows and update times of unchanged days', async () => {
+test('acceptance 7: keeps the rows and update times of unchanged days', async () => {
   const app = await openSyncedApp();
   const readDays = () =>
     readDailyMetrics(app.database.reader, { from: getPastDate(39), to: TODAY });
@@ -23,7 +18,7 @@ it('acceptance 7: keeps the rows and update times of unchanged days', async () =
   expect(await readDays()).toEqual(daysBefore);
 });
 
-it('case 24: makes one request and writes no row in each check with nothing new', async () => {
+test('case 24: makes one request and writes no row in each check with nothing new', async () => {
   const app = await openSyncedApp();
   const countWrittenRows = await installWriteCounter(app.database);
 
@@ -38,7 +33,7 @@ it('case 24: makes one request and writes no row in each check with nothing new'
   expect(await countWrittenRows()).toBe(0);
 });
 
-it('makes one request for an account without a band', async () => {
+test('makes one request for an account without a band', async () => {
   const app = await openApp({ firstDate: '9999-12-31' });
   app.service.hasBand = false;
   await app.connect();
@@ -49,7 +44,7 @@ it('makes one request for an account without a band', async () => {
   expect(await app.readStatus()).toMatchObject({ device: null, connection: { status: 'ok' } });
 });
 
-it('stores a new upload in a process without UI', async () => {
+test('stores a new upload in a process without UI', async () => {
   const app = await openSyncedApp();
   app.service.history.editDay(TODAY, { steps: 12_000 });
   app.advanceAndUpload(HOUR_MS);
@@ -59,7 +54,7 @@ it('stores a new upload in a process without UI', async () => {
   expect((await app.readDay(TODAY)).steps).toBe(12_000);
 });
 
-it('shares one read of today with a foreground sync', async () => {
+test('shares one read of today with a foreground sync', async () => {
   const app = await openSyncedApp({ historyDayCount: 90 });
   const launcher = createLauncher(app.services);
   const { userDataset } = await launcher.openForDisplay();

@@ -1,8 +1,9 @@
 import { saveBackoff } from '@/db/connection.repository';
 import { DAY_MS, MINUTE_MS } from '@/domain/dates';
 import { countJobDays } from '@/domain/jobs';
+import { getPastDate } from '@test/support/dates';
 import { expectCleanHistory } from '@test/support/sync/clean-sync';
-import { getPastDate, openApp, openSyncedApp } from '@test/support/sync/harness';
+import { openApp, openSyncedApp } from '@test/support/sync/harness';
 
 const getWaitMinutes = (app) => (app.getOutcome().retryAt - app.clock.now()) / MINUTE_MS;
 
@@ -13,7 +14,7 @@ async function openAppWithFault(fault) {
   return app;
 }
 
-it.each([
+test.each([
   { kind: 'rateLimited' },
   { kind: 'unavailable' },
   { kind: 'unavailable', subject: 'hrvMs' },
@@ -37,7 +38,7 @@ it.each([
   expect(waitMinutes).toEqual([1, 2, 4, 8, 16, 30, 30]);
 });
 
-it.each([
+test.each([
   { retryAfterMinutes: 0.1, expectedMinutes: 1 },
   { retryAfterMinutes: 45, expectedMinutes: 45 },
   { retryAfterMinutes: 1e6, expectedMinutes: 24 * 60 },
@@ -51,7 +52,7 @@ it.each([
   },
 );
 
-it('starts again at one minute after a success', async () => {
+test('starts again at one minute after a success', async () => {
   const app = await openAppWithFault({ kind: 'rateLimited' });
   await app.retryAfterBackoff();
   app.service.setFaults([]);
@@ -63,7 +64,7 @@ it('starts again at one minute after a success', async () => {
   expect(getWaitMinutes(app)).toBe(1);
 });
 
-it('ignores a retry time that was stored while the clock was a year ahead', async () => {
+test('ignores a retry time that was stored while the clock was a year ahead', async () => {
   const app = await openSyncedApp();
   const retryAt = app.clock.now() + 365 * DAY_MS;
   await app.database.write((transaction) =>
@@ -73,7 +74,7 @@ it('ignores a retry time that was stored while the clock was a year ahead', asyn
   expect(await app.refresh()).toBeNull();
 });
 
-it('case 22: waits out the pause after a kill, then resumes where the backfill stopped', async () => {
+test('case 22: waits out the pause after a kill, then resumes where the backfill stopped', async () => {
   const app = await openApp({ historyDayCount: 90 });
   app.service.setFaults([{ kind: 'rateLimited', subject: 'heartRate', afterRequests: 7 }]);
   await app.connect();

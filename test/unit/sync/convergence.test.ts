@@ -2,8 +2,9 @@ import fc from 'fast-check';
 import { DATA_TYPES } from '@/domain/data-types';
 import { addDays, DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/dates';
 import { getToday } from '@/services/current-date';
+import { getInstant } from '@test/support/dates';
 import { expectCleanHistory } from '@test/support/sync/clean-sync';
-import { createSleep, createWorkout, getInstant } from '@test/support/sync/fixed-history';
+import { createSleep, createWorkout } from '@test/support/sync/fixed-history';
 import { openApp } from '@test/support/sync/harness';
 
 const SEED_COUNT = Number(process.env.DAWNLINE_SYNC_SEEDS ?? 10);
@@ -101,7 +102,7 @@ async function expectConvergence(rounds) {
 
 const roundsArbitrary = fc.array(roundArbitrary, { minLength: 1, maxLength: MAX_ROUND_COUNT });
 
-it.each(Array.from({ length: SEED_COUNT }, (_, index) => index + 1))(
+test.each(Array.from({ length: SEED_COUNT }, (_, index) => index + 1))(
   'equals one clean sync after the edits, faults and kills of seed %i',
   (seed) =>
     fc.assert(fc.asyncProperty(roundsArbitrary, expectConvergence), {

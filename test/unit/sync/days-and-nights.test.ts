@@ -1,10 +1,11 @@
 import { readSleepSessions } from '@/db/sleep.repository';
 import { DAY_MS, HOUR_MS } from '@/domain/dates';
 import { installWriteCounter } from '@dev/node/write-counter';
-import { createSleep, getInstant } from '@test/support/sync/fixed-history';
-import { getPastDate, openApp, openSyncedApp, TODAY } from '@test/support/sync/harness';
+import { getInstant, getPastDate, TODAY } from '@test/support/dates';
+import { createSleep } from '@test/support/sync/fixed-history';
+import { openApp, openSyncedApp } from '@test/support/sync/harness';
 
-it('acceptance 5: stores a night across a zone change on its local end date', async () => {
+test('acceptance 5: stores a night across a zone change on its local end date', async () => {
   const app = await openApp();
   const flightSleep = createSleep(TODAY, {
     startUtc: Date.parse('2027-01-06T15:00:00Z'),
@@ -20,7 +21,7 @@ it('acceptance 5: stores a night across a zone change on its local end date', as
   expect(await app.readDay(TODAY)).toMatchObject({ sleepMin: 440, sleepScore: 93 });
 });
 
-it.each([
+test.each([
   { timeZone: 'Australia/Sydney', now: '2027-01-06T20:30:00Z', offsetHours: 11 },
   { timeZone: 'America/New_York', now: '2027-01-08T01:30:00Z', offsetHours: -5 },
 ])('case 1: reads 7 January as today in $timeZone', async ({ timeZone, now, offsetHours }) => {
@@ -40,7 +41,7 @@ it.each([
   expect(await app.readDay('2027-01-07')).toMatchObject({ sleepScore: 93, steps: 1234 });
 });
 
-it('case 2: rewrites no row after the phone moves from +01:00 to +06:00', async () => {
+test('case 2: rewrites no row after the phone moves from +01:00 to +06:00', async () => {
   const app = await openSyncedApp({ timeZone: 'Europe/Paris' });
   const countWrittenRows = await installWriteCounter(app.database);
 
@@ -50,7 +51,7 @@ it('case 2: rewrites no row after the phone moves from +01:00 to +06:00', async 
   expect(await countWrittenRows()).toBe(0);
 });
 
-it('keeps the stored today when a flight west moves the date back', async () => {
+test('keeps the stored today when a flight west moves the date back', async () => {
   const app = await openSyncedApp();
   const dayBeforeFlight = await app.readDay(TODAY);
 
@@ -60,7 +61,7 @@ it('keeps the stored today when a flight west moves the date back', async () => 
   expect(await app.readDay(TODAY)).toEqual(dayBeforeFlight);
 });
 
-it('case 3: keeps one day with the steps from both sides of a flight', async () => {
+test('case 3: keeps one day with the steps from both sides of a flight', async () => {
   const app = await openApp({ timeZone: 'Europe/Paris' });
   app.service.history.editDay(getPastDate(1), { steps: 1000 });
   app.service.history.editDay(TODAY, { steps: 4000 });
@@ -76,7 +77,27 @@ it('case 3: keeps one day with the steps from both sides of a flight', async () 
   expect(days.map((day) => day.steps)).toEqual([1000, 9000, 2000]);
 });
 
-it('case 7: scores one night from three ids that arrive one after another', async () => {
+test('case 6: scores the only sleep of a date, from 08:30 to 15:30, after it ends', async () => {
+  const app = await openApp({ now: getInstant(TODAY, 15.5) });
+  const daySleep = createSleep(TODAY, {
+    startUtc: getInstant(TODAY, 8.5),
+    endUtc: getInstant(TODAY, 15.5),
+    durationMin: 400,
+    lightMin: 220,
+    wakeMin: 20,
+    isMain: false,
+  });
+  app.service.history.editDay(TODAY, { sleep: [daySleep], workouts: null });
+  await app.connect();
+  expect((await app.readDay(TODAY)).sleepScore).toBeNull();
+
+  app.advanceAndUpload(HOUR_MS);
+  await app.refresh();
+
+  expect(await app.readDay(TODAY)).toMatchObject({ sleepMin: 400, sleepScore: 87 });
+});
+
+test('case 7: scores one night from three ids that arrive one after another', async () => {
   const app = await openSyncedApp({ now: getInstant(TODAY, 0) });
   const sleep = [
     createSleep(TODAY, { id: 'first', endUtc: getInstant(TODAY, 1.3), durationMin: 120 }),
@@ -93,7 +114,7 @@ it('case 7: scores one night from three ids that arrive one after another', asyn
   expect((await app.readDay(TODAY)).sleepMin).toBe(390);
 });
 
-it('case 8: replaces a staged night with its edit that has no stages', async () => {
+test('case 8: replaces a staged night with its edit that has no stages', async () => {
   const app = await openSyncedApp();
   const editedSleep = createSleep(TODAY, {
     startUtc: getInstant(TODAY, 7 - 533 / 60),
@@ -111,7 +132,7 @@ it('case 8: replaces a staged night with its edit that has no stages', async () 
   expect((await app.readDay(TODAY)).sleepScore).toBe(97);
 });
 
-it('case 14: keeps the morning scores when noon adds steps', async () => {
+test('case 14: keeps the morning scores when noon adds steps', async () => {
   const app = await openSyncedApp({ now: getInstant(TODAY, 7.5) });
   const morningReport = await app.readReport(TODAY);
 
@@ -124,7 +145,7 @@ it('case 14: keeps the morning scores when noon adds steps', async () => {
   expect(noonReport.scores).toEqual(morningReport.scores);
 });
 
-it('reopens a night when more sleep joins it', async () => {
+test('reopens a night when more sleep joins it', async () => {
   const app = await openSyncedApp();
   const furtherSleep = createSleep(TODAY, {
     id: 'further',

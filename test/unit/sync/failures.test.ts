@@ -1,16 +1,11 @@
 import { DAY_MS, HOUR_MS } from '@/domain/dates';
 import { TOKEN_KEY } from '@/services/health/token-store';
+import { getPastDate, TODAY } from '@test/support/dates';
 import { expectCleanHistory } from '@test/support/sync/clean-sync';
-import {
-  getPastDate,
-  openApp,
-  openSyncedApp,
-  TODAY,
-  TODAY_REQUEST_COUNT,
-} from '@test/support/sync/harness';
+import { openApp, openSyncedApp, TODAY_REQUEST_COUNT } from '@test/support/sync/harness';
 
 describe('offline', () => {
-  it('acceptance 10: reports airplane mode without a request, and keeps the data', async () => {
+  test('acceptance 10: reports airplane mode without a request, and keeps the data', async () => {
     const app = await openSyncedApp();
     app.device.network.setOnline(false);
 
@@ -20,7 +15,7 @@ describe('offline', () => {
     await expectCleanHistory(app);
   });
 
-  it('keeps the link and the data after a timeout', async () => {
+  test('keeps the link and the data after a timeout', async () => {
     const app = await openSyncedApp();
     app.service.setFaults([{ kind: 'offline' }]);
 
@@ -32,7 +27,7 @@ describe('offline', () => {
 });
 
 describe('a lost link', () => {
-  it('acceptance 11: stores revoked access, and keeps the history', async () => {
+  test('acceptance 11: stores revoked access, and keeps the history', async () => {
     const app = await openSyncedApp();
     app.service.setFaults([{ kind: 'revoked' }]);
 
@@ -42,14 +37,14 @@ describe('a lost link', () => {
     await expectCleanHistory(app);
   });
 
-  it('treats missing tokens as an expired link', async () => {
+  test('treats missing tokens as an expired link', async () => {
     const app = await openSyncedApp();
     await app.device.secrets.deleteItem(TOKEN_KEY);
 
     expect(await app.refresh()).toBe('expired');
   });
 
-  it('fills the gap after a refused token refresh and a reconnect', async () => {
+  test('fills the gap after a refused token refresh and a reconnect', async () => {
     const app = await openSyncedApp();
     app.service.setFaults([{ kind: 'expired', subject: 'refresh' }]);
     app.advanceAndUpload(10 * DAY_MS);
@@ -63,7 +58,7 @@ describe('a lost link', () => {
 });
 
 describe('permissions', () => {
-  it('case 21: asks to reconnect after a 403 on every type, and stops requesting', async () => {
+  test('case 21: asks to reconnect after a 403 on every type, and stops requesting', async () => {
     const app = await openSyncedApp();
     app.service.setFaults([{ kind: 'forbidden' }]);
 
@@ -73,7 +68,7 @@ describe('permissions', () => {
     expect(await app.recordRequests(app.refresh)).toEqual([]);
   });
 
-  it('case 21: syncs the other types after a 403 on sleep alone', async () => {
+  test('case 21: syncs the other types after a 403 on sleep alone', async () => {
     const app = await openApp();
     app.service.setFaults([{ kind: 'forbidden', subject: 'sleep' }]);
 
@@ -86,7 +81,7 @@ describe('permissions', () => {
     });
   });
 
-  it('backfills an unticked scope once it is granted', async () => {
+  test('backfills an unticked scope once it is granted', async () => {
     const app = await openApp();
     app.service.grantedScopes = ['activity', 'measurements', 'devices'];
     await app.connect();
@@ -101,7 +96,7 @@ describe('permissions', () => {
 });
 
 describe('partial reads', () => {
-  it('counts the rejected records and deletes nothing', async () => {
+  test('counts the rejected records and deletes nothing', async () => {
     const app = await openSyncedApp();
     app.service.setFaults([{ kind: 'partial' }]);
 
@@ -111,7 +106,7 @@ describe('partial reads', () => {
     await expectCleanHistory(app);
   });
 
-  it('repeats a partial read in the next sync', async () => {
+  test('repeats a partial read in the next sync', async () => {
     const app = await openApp();
     app.service.setFaults([{ kind: 'partial' }]);
     await app.connect();
@@ -123,7 +118,7 @@ describe('partial reads', () => {
     await expectCleanHistory(app);
   });
 
-  it('repeats a read that stays partial once a day', async () => {
+  test('repeats a read that stays partial once a day', async () => {
     const app = await openApp();
     app.service.setFaults([{ kind: 'partial', subject: 'sleep' }]);
     await app.connect();
@@ -140,7 +135,7 @@ describe('partial reads', () => {
   });
 });
 
-it('reports a full disk, and finishes the sync once there is space', async () => {
+test('reports a full disk, and finishes the sync once there is space', async () => {
   const app = await openSyncedApp();
   const [[pageCount]] = await app.connection.query('PRAGMA page_count', []);
   await app.connection.execute(`PRAGMA max_page_count = ${pageCount}`);

@@ -1,6 +1,7 @@
 import { DAY_MS } from '@/domain/dates';
+import { getPastDate, TODAY } from '@test/support/dates';
 import { createSleep } from '@test/support/sync/fixed-history';
-import { getPastDate, openApp, TODAY } from '@test/support/sync/harness';
+import { openApp } from '@test/support/sync/harness';
 
 /** One data type and six days keep the sync short enough to kill it at every statement. */
 async function openAppWithServiceChanges() {
@@ -13,7 +14,7 @@ async function openAppWithServiceChanges() {
   return app;
 }
 
-it('reaches the same rows after a kill between any two statements of a sync', async () => {
+test('reaches the same rows after a kill between any two statements of a sync', async () => {
   const referenceApp = await openAppWithServiceChanges();
   const spies = ['query', 'execute'].map((method) => jest.spyOn(referenceApp.connection, method));
   await referenceApp.refresh();
@@ -32,4 +33,4 @@ it('reaches the same rows after a kill between any two statements of a sync', as
 
     expect([statementIndex, await app.readHistory()]).toEqual([statementIndex, expectedHistory]);
   }
-}, 60_000);
+});

@@ -1,13 +1,9 @@
 import { countJobDays } from '@/domain/jobs';
+import { waitUntil } from '@test/support/async';
+import { getPastDate } from '@test/support/dates';
 import { expectCleanHistory } from '@test/support/sync/clean-sync';
 import { createSleep } from '@test/support/sync/fixed-history';
-import {
-  getPastDate,
-  openApp,
-  openBackfillingApp,
-  openSyncedApp,
-  waitUntil,
-} from '@test/support/sync/harness';
+import { openApp, openBackfillingApp, openSyncedApp } from '@test/support/sync/harness';
 
 async function loadOlderHistory(app, extent) {
   await app.sync.loadOlderHistory(extent);
@@ -26,7 +22,7 @@ async function openLoadingApp() {
   return app;
 }
 
-it('loads a year', async () => {
+test('loads a year', async () => {
   const app = await openSyncedApp();
 
   await loadOlderHistory(app, 'year');
@@ -36,7 +32,7 @@ it('loads a year', async () => {
   expect((await app.readStatus()).jobs).toEqual({});
 });
 
-it('loads all history across a gap, and stops after a year without data', async () => {
+test('loads all history across a gap, and stops after a year without data', async () => {
   const app = await openSyncedApp({ firstDate: getPastDate(50) });
   app.service.history.editDay(getPastDate(400), { steps: 5000 });
 
@@ -48,7 +44,7 @@ it('loads all history across a gap, and stops after a year without data', async 
   expect(jobs).toEqual({});
 });
 
-it('counts a night in the last batch as data', async () => {
+test('counts a night in the last batch as data', async () => {
   const app = await openApp({ firstDate: getPastDate(30) });
   app.service.grantedScopes = ['sleep'];
   for (const date of [getPastDate(300), getPastDate(600)]) {
@@ -61,7 +57,7 @@ it('counts a night in the last batch as data', async () => {
   expect((await app.readDay(getPastDate(600))).sleepScore).toBe(93);
 });
 
-it('counts as progress only the days whose heart rate is stored', async () => {
+test('counts as progress only the days whose heart rate is stored', async () => {
   const app = await openLoadingApp();
 
   const { finishedDays, totalDays } = countJobDays((await app.readStatus()).jobs.backfill);
@@ -72,7 +68,7 @@ it('counts as progress only the days whose heart rate is stored', async () => {
   expect(totalDays).toBe(365);
 });
 
-it('makes no further request once it is stopped', async () => {
+test('makes no further request once it is stopped', async () => {
   const app = await openLoadingApp();
 
   const requests = await app.recordRequests(async () => {
@@ -85,7 +81,7 @@ it('makes no further request once it is stopped', async () => {
   expect((await app.readStatus()).jobs).toEqual({});
 });
 
-it('leaves no gap when it is stopped and started again', async () => {
+test('leaves no gap when it is stopped and started again', async () => {
   const app = await openLoadingApp();
   await app.sync.stopOlderHistory();
   app.service.resumeResponses();
@@ -95,7 +91,7 @@ it('leaves no gap when it is stopped and started again', async () => {
   await expectCleanHistory(app);
 });
 
-it('resumes after a kill', async () => {
+test('resumes after a kill', async () => {
   const app = await openLoadingApp();
 
   await app.restart();
@@ -106,7 +102,7 @@ it('resumes after a kill', async () => {
   expect((await app.readDay(getPastDate(149))).stress).toEqual(expect.any(Number));
 });
 
-it('finishes the first backfill when older history is stopped during it', async () => {
+test('finishes the first backfill when older history is stopped during it', async () => {
   const app = await openBackfillingApp();
   await app.sync.loadOlderHistory('all');
 

@@ -1,8 +1,8 @@
 import { DAY_MS, HOUR_MS } from '@/domain/dates';
 import { startHealthService } from '@dev/health-service/server';
 import { createStandInServices } from '@dev/node/stand-in-services';
+import { WEARER } from '@test/support/fixed-wearer';
 import { openApp } from '@test/support/sync/harness';
-import { WEARER } from '@test/unit/stand-in/wearer-fixture';
 
 const NOW = Date.parse('2026-01-05T09:00:00Z');
 const TODAY = '2026-01-05';
@@ -29,7 +29,7 @@ const readConnectionStatus = async () => (await app.readStatus()).connection.sta
 
 afterEach(() => server.close());
 
-it('stores today within 3 round trips of the token', async () => {
+test('stores today within 3 round trips of the token', async () => {
   let completedRoundCount = 0;
   await openHttpApp({
     // A request that starts after a response has arrived belongs to a later round.
@@ -49,7 +49,7 @@ it('stores today within 3 round trips of the token', async () => {
   await app.sync.waitUntilIdle();
 });
 
-it.each([
+test.each([
   { kind: 'malformedShape', problem: 'malformed' },
   { kind: 'repeatingPageToken', problem: 'malformed' },
   { kind: 'truncatedBody', problem: 'offline' },
@@ -67,7 +67,7 @@ it.each([
   expect(await app.readHistory()).toEqual(historyBefore);
 });
 
-it('case 18: saves the other types when page 2 of HRV fails, and retries HRV alone', async () => {
+test('case 18: saves the other types when page 2 of HRV fails, and retries HRV alone', async () => {
   await connectHttpApp();
   const dataType = 'daily-heart-rate-variability';
   const days = WEARER.days.map((day) => ({ ...day, steps: 100, hrvMs: 60 }));
@@ -86,7 +86,7 @@ it('case 18: saves the other types when page 2 of HRV fails, and retries HRV alo
   expect((await app.readDay('2026-01-04')).hrvMs).toBe(60);
 });
 
-it('case 20: expires the link only when the token refresh is refused', async () => {
+test('case 20: expires the link only when the token refresh is refused', async () => {
   await connectHttpApp();
   server.setFaults([{ kind: 'refreshUnavailable', times: 1 }]);
   app.clock.advanceBy(2 * HOUR_MS);

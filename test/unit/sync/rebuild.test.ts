@@ -2,7 +2,9 @@ import { readProfile } from '@/db/profile.repository';
 import { SCOPES } from '@/domain/data-types';
 import { METHOD_VERSION } from '@/domain/scores/day-scores';
 import { startAutoSync } from '@/services/sync/auto-sync';
-import { openApp, TODAY, waitUntil } from '@test/support/sync/harness';
+import { waitUntil } from '@test/support/async';
+import { TODAY } from '@test/support/dates';
+import { openApp } from '@test/support/sync/harness';
 
 const OLD_VERSION = METHOD_VERSION - 1;
 const OLD_SCORE = 1;
@@ -24,7 +26,7 @@ async function openOutdatedApp(historyDayCount, grantedScopes = SCOPES) {
   return { app, expectedHistory };
 }
 
-it('case 25: opens on five stored years, and rebuilds them while the network never answers', async () => {
+test('case 25: opens on five stored years, and rebuilds them while the network never answers', async () => {
   const { app, expectedHistory } = await openOutdatedApp(5 * 365, ['sleep']);
   app.service.holdResponses();
   expect((await app.readDay(TODAY)).sleepScore).toBe(OLD_SCORE);
@@ -34,7 +36,7 @@ it('case 25: opens on five stored years, and rebuilds them while the network nev
 
   expect(app.sync.activity.get().isReadingToday).toBe(true);
   expect(await app.readHistory()).toEqual(expectedHistory);
-}, 60_000);
+});
 
 describe('after a kill during the rebuild', () => {
   async function openInterruptedApp() {
@@ -44,7 +46,7 @@ describe('after a kill during the rebuild', () => {
     return { app, expectedHistory };
   }
 
-  it('has the newest days rebuilt, and still the old version', async () => {
+  test('has the newest days rebuilt, and still the old version', async () => {
     const { app } = await openInterruptedApp();
 
     const { scores } = await app.readHistory();
@@ -53,7 +55,7 @@ describe('after a kill during the rebuild', () => {
     expect(await readDataVersion(app)).toBe(OLD_VERSION);
   });
 
-  it('repeats the days that an earlier version rebuilt', async () => {
+  test('repeats the days that an earlier version rebuilt', async () => {
     const { app, expectedHistory } = await openInterruptedApp();
     await app.connection.execute(`update scores set methodVersion = ${OLD_VERSION}`);
 
@@ -62,7 +64,7 @@ describe('after a kill during the rebuild', () => {
     expect(await app.readHistory()).toEqual(expectedHistory);
   });
 
-  it('resumes and raises the version', async () => {
+  test('resumes and raises the version', async () => {
     const { app, expectedHistory } = await openInterruptedApp();
 
     await app.sync.runLocalWork();

@@ -1,17 +1,13 @@
 import { sql } from 'drizzle-orm';
 import { DAY_MS, HOUR_MS, listDates } from '@/domain/dates';
 import { installWriteCounter } from '@dev/node/write-counter';
+import { getInstant, getPastDate } from '@test/support/dates';
 import { expectCleanHistory } from '@test/support/sync/clean-sync';
-import { createSleep, getInstant } from '@test/support/sync/fixed-history';
-import {
-  getPastDate,
-  openApp,
-  openSyncedApp,
-  TODAY_REQUEST_COUNT,
-} from '@test/support/sync/harness';
+import { createSleep } from '@test/support/sync/fixed-history';
+import { openApp, openSyncedApp, TODAY_REQUEST_COUNT } from '@test/support/sync/harness';
 import { JOURNAL_ENTRY, readJournal, saveJournalEntry } from '@test/support/sync/journal-entry';
 
-it('rewrites no row in a refresh with nothing new', async () => {
+test('rewrites no row in a refresh with nothing new', async () => {
   const app = await openSyncedApp();
   const countWrittenRows = await installWriteCounter(app.database);
 
@@ -22,7 +18,7 @@ it('rewrites no row in a refresh with nothing new', async () => {
   expect(await countWrittenRows()).toBe(0);
 });
 
-it('case 17: deletes the records that a complete answer lacks', async () => {
+test('case 17: deletes the records that a complete answer lacks', async () => {
   const app = await openApp();
   const date = getPastDate(1);
   const afternoonSleep = createSleep(date, {
@@ -44,7 +40,7 @@ it('case 17: deletes the records that a complete answer lacks', async () => {
   await expectCleanHistory(app);
 });
 
-it('brings an edit of 28 days ago with the next daily re-read', async () => {
+test('brings an edit of 28 days ago with the next daily re-read', async () => {
   const app = await openSyncedApp();
   app.service.history.editDay(getPastDate(28), { steps: 1 });
 
@@ -56,10 +52,10 @@ it('brings an edit of 28 days ago with the next daily re-read', async () => {
   expect((await app.readDay(getPastDate(28))).steps).toBe(1);
 });
 
-it('case 19: stores the five nights that the band uploads on Friday', async () => {
+test('case 19: stores the five nights that the band uploads on Friday', async () => {
   const app = await openSyncedApp({ now: '2027-01-03T21:00:00Z' });
-  for (let checkCount = 0; checkCount < 9; checkCount++) {
-    app.clock.advanceBy(12 * HOUR_MS);
+  for (let checkCount = 0; checkCount < 108; checkCount++) {
+    app.clock.advanceBy(HOUR_MS);
     await app.sync.runBackgroundCheck();
   }
 
@@ -75,7 +71,7 @@ it('case 19: stores the five nights that the band uploads on Friday', async () =
   );
 });
 
-it('reads a late upload when the first sync could not read the upload time', async () => {
+test('reads a late upload when the first sync could not read the upload time', async () => {
   const app = await openApp();
   app.service.uploadAt -= 10 * DAY_MS;
   app.service.setFaults([{ kind: 'offline', subject: 'device', times: 1 }]);
@@ -87,7 +83,7 @@ it('reads a late upload when the first sync could not read the upload time', asy
   await expectCleanHistory(app);
 });
 
-it('fills the whole gap after seven weeks away', async () => {
+test('fills the whole gap after seven weeks away', async () => {
   const app = await openSyncedApp();
 
   app.advanceAndUpload(49 * DAY_MS);
@@ -113,16 +109,16 @@ describe('rescoring', () => {
     return (await app.database.reader.values(sql`select * from rescored order by 1`)).flat();
   }
 
-  it('rescores no date for changed steps', async () => {
+  test('rescores no date for changed steps', async () => {
     expect(await listRescoredDates({ steps: 1 })).toEqual([]);
   });
 
-  it('rescores a changed night and both neighboring dates', async () => {
+  test('rescores a changed night and both neighboring dates', async () => {
     const expectedDates = listDates({ from: getPastDate(21), to: getPastDate(19) });
     expect(await listRescoredDates({ sleep: null })).toEqual(expectedDates);
   });
 
-  it('rescores the dates whose baseline holds a changed HRV', async () => {
+  test('rescores the dates whose baseline holds a changed HRV', async () => {
     const expectedDates = listDates({ from: EDITED_DATE, to: getPastDate(0) });
     expect(await listRescoredDates({ hrvMs: 99 })).toEqual(expectedDates);
   });

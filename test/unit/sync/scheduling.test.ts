@@ -1,15 +1,15 @@
 import { DAY_MS, MINUTE_MS } from '@/domain/dates';
+import { waitUntil } from '@test/support/async';
+import { TODAY } from '@test/support/dates';
 import { expectCleanHistory } from '@test/support/sync/clean-sync';
 import {
   openApp,
   openBackfillingApp,
   openSyncedApp,
-  TODAY,
   TODAY_REQUEST_COUNT,
-  waitUntil,
 } from '@test/support/sync/harness';
 
-it('stores and scores today one round trip after sign-in', async () => {
+test('stores and scores today one round trip after sign-in', async () => {
   const app = await openBackfillingApp();
 
   expect(await app.readDay(TODAY)).toMatchObject({
@@ -20,7 +20,7 @@ it('stores and scores today one round trip after sign-in', async () => {
   expect((await app.readStatus()).jobs.backfill.progress).toBeLessThan(10);
 });
 
-it('backfills heart rate last, newest first', async () => {
+test('backfills heart rate last, newest first', async () => {
   const { service } = await openSyncedApp({ historyDayCount: 90 });
 
   const requests = service.requests.slice(TODAY_REQUEST_COUNT);
@@ -30,7 +30,7 @@ it('backfills heart rate last, newest first', async () => {
   expect(endDates).toEqual([...endDates].sort().reverse());
 });
 
-it('reads today ahead of the rest of a running backfill', async () => {
+test('reads today ahead of the rest of a running backfill', async () => {
   const app = await openBackfillingApp();
 
   const requests = await app.recordRequests(() => {
@@ -46,7 +46,7 @@ it('reads today ahead of the rest of a running backfill', async () => {
   await expectCleanHistory(app);
 });
 
-it('reads today at once while the backfill waits for request quota', async () => {
+test('reads today at once while the backfill waits for request quota', async () => {
   const app = await openApp();
   app.service.bulkDelayMs = MINUTE_MS;
   const scheduleSpy = jest.spyOn(app.clock, 'schedule');
@@ -58,7 +58,7 @@ it('reads today at once while the backfill waits for request quota', async () =>
   expect(app.service.requests).toHaveLength(2 * TODAY_REQUEST_COUNT);
 });
 
-it('joins a second request to the read of today that is under way', async () => {
+test('joins a second request to the read of today that is under way', async () => {
   const app = await openSyncedApp();
   app.service.holdResponses();
 
@@ -73,7 +73,7 @@ it('joins a second request to the read of today that is under way', async () => 
   expect(requests).toHaveLength(TODAY_REQUEST_COUNT);
 });
 
-it('reads the new date when a request joins a read that began on the date before', async () => {
+test('reads the new date when a request joins a read that began on the date before', async () => {
   const app = await openSyncedApp();
   app.service.holdResponses();
   void app.sync.syncToday();
@@ -87,7 +87,7 @@ it('reads the new date when a request joins a read that began on the date before
   expect((await app.readDay('2027-01-08')).sleepScore).toBe(93);
 });
 
-it('makes a refresh that a 429 in the backfill blocked once the backoff ends', async () => {
+test('makes a refresh that a 429 in the backfill blocked once the backoff ends', async () => {
   const app = await openBackfillingApp();
   app.service.setFaults([{ kind: 'rateLimited', times: 1 }]);
   app.service.history.editDay(TODAY, { steps: 12_000 });
@@ -100,7 +100,7 @@ it('makes a refresh that a 429 in the backfill blocked once the backoff ends', a
   expect((await app.readDay(TODAY)).steps).toBe(12_000);
 });
 
-it('serves a request that arrives while exclusive work is queued', async () => {
+test('serves a request that arrives while exclusive work is queued', async () => {
   const app = await openSyncedApp();
 
   const requests = await app.recordRequests(() =>

@@ -1,8 +1,7 @@
 import { getTrailingRange } from '@/domain/dates';
 import { advanceJob, createJob } from '@/domain/jobs';
 import { describeOlderHistory, isHistoryLoadedFrom } from '@/lib/older-history';
-
-const TODAY = '2027-01-07';
+import { TODAY } from '@test/support/dates';
 
 function buildStatus({ connection = { status: 'ok' }, backfill, ...coverage } = {}) {
   return {

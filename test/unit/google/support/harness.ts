@@ -1,8 +1,10 @@
 import { HOUR_MS } from '@/domain/dates';
 import { createGoogleHealthProvider } from '@/services/health/google/provider';
 import { createTokenStore, TOKEN_KEY } from '@/services/health/token-store';
+import { getStandInEndpoints } from '@dev/health-service/endpoints';
 import { createMemorySecretStore } from '@dev/node/memory-stores';
 import { createSimulatedClock } from '@dev/node/simulated-clock';
+import { createJsonResponse, createPage, createTokenResponse } from './responses';
 
 export const NOW = Date.parse('2027-01-08T12:00:30Z');
 export const RANGE = { from: '2027-01-05', to: '2027-01-07' };
@@ -11,37 +13,6 @@ export const STORED_TOKENS = {
   refreshToken: 'refresh-1',
   expiresAt: NOW + HOUR_MS,
 };
-
-const ENDPOINTS = {
-  authorization: 'https://service.test/authorize',
-  token: 'https://service.test/token',
-  revocation: 'https://service.test/revoke',
-  api: 'https://service.test/v4',
-};
-const ROLL_UP_TYPES = ['steps', 'activeMin', 'zoneMin', 'heartRate'];
-
-export const createJsonResponse = (body, status = 200, headers = {}) =>
-  new Response(JSON.stringify(body), { status, headers });
-
-export const createErrorResponse = (status, reason?) =>
-  createJsonResponse({ error: { code: status, details: reason && [{ reason }] } }, status);
-
-export const createTokenResponse = (fields = {}) =>
-  createJsonResponse({ access_token: 'access-2', expires_in: 3600, ...fields });
-
-export const createPage = (type, points) => ({
-  [ROLL_UP_TYPES.includes(type) ? 'rollupDataPoints' : 'dataPoints']: points,
-});
-
-export const flushPromises = () => new Promise((resolve) => setImmediate(resolve));
-
-export function createDeferred() {
-  let resolve;
-  const promise = new Promise((resolvePromise) => {
-    resolve = resolvePromise;
-  });
-  return { promise, resolve };
-}
 
 /** Creates the real client on a stub `fetch` that records each request. */
 export function createHarness({
@@ -72,7 +43,7 @@ export function createHarness({
   const source = createGoogleHealthProvider({
     clientId: 'client-1',
     redirectUri: 'app:/redirect',
-    endpoints: ENDPOINTS,
+    endpoints: getStandInEndpoints('https://service.test'),
     signInBrowser: {
       requestCode: async () => ({ outcome: 'granted', code: 'code-1', codeVerifier: 'verifier-1' }),
     },

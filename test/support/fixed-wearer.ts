@@ -1,4 +1,5 @@
 import { addDays, listDates } from '@/domain/dates';
+import { createWearerSleep } from './wearers';
 
 const RANGE = { from: '2026-01-01', to: '2026-01-30' };
 const DATES = listDates(RANGE);
@@ -8,17 +9,17 @@ export const WEARER = {
   id: 'wearer-1',
   timeZone: 'Europe/Amsterdam',
   ...RANGE,
-  sleep: DATES.map((date) => ({
-    id: `sleep-${date}`,
-    start: `${addDays(date, -1)}T22:00:00Z`,
-    end: `${date}T06:00:00Z`,
-    startOffsetMin: 60,
-    endOffsetMin: 60,
-    main: true,
-    minutesAsleep: 440,
-    stageMinutes: { deep: 80, light: 260, rem: 100, wake: 40 },
-    stages: [{ start: `${addDays(date, -1)}T22:00:00Z`, level: 'light', seconds: 28_800 }],
-  })),
+  sleep: DATES.map((date) =>
+    createWearerSleep(date, {
+      start: `${addDays(date, -1)}T22:00:00Z`,
+      end: `${date}T06:00:00Z`,
+      startOffsetMin: 60,
+      endOffsetMin: 60,
+      minutesAsleep: 440,
+      stageMinutes: { deep: 80, light: 260, rem: 100, wake: 40 },
+      stages: [{ start: `${addDays(date, -1)}T22:00:00Z`, level: 'light', seconds: 28_800 }],
+    }),
+  ),
   days: DATES.map((date) => ({
     date,
     steps: 7639,
