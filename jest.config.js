@@ -4,6 +4,9 @@ const moduleNameMapper = {
   '^@test/(.*)$': '<rootDir>/test/$1',
 };
 
+/** Global lookups are slow in Jest's sandbox, and Drizzle and React make millions of them. */
+const sandboxInjectedGlobals = ['Array', 'JSON', 'Math', 'Object', 'Symbol'];
+
 /** Name prefixes of the packages that publish ES modules or untranspiled source. */
 const UNTRANSPILED_PACKAGES = [
   '@expo',
@@ -25,6 +28,7 @@ const createNativeProject = (platform) => ({
   testMatch: ['<rootDir>/test/native/**/*.test.{ts,tsx}'],
   resolver: 'react-native-worklets/jest/resolver.js',
   moduleNameMapper: { '\\.css$': '<rootDir>/test/support/native/theme.ts', ...moduleNameMapper },
+  sandboxInjectedGlobals,
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/support/native/setup.ts'],
   transform: { '\\.mjs$': 'babel-jest' },
@@ -36,7 +40,8 @@ const createNativeProject = (platform) => ({
 });
 
 module.exports = {
-  testTimeout: 30_000,
+  // Only a hang reaches this. The first native render compiles every lazily required module.
+  testTimeout: 120_000,
   projects: [
     {
       displayName: 'unit',
@@ -44,8 +49,7 @@ module.exports = {
       testMatch: ['<rootDir>/test/unit/**/*.test.ts'],
       moduleNameMapper,
       transform: { '\\.ts$': '@swc/jest' },
-      // Global lookups are slow in Jest's sandbox, and Drizzle makes thousands per statement.
-      sandboxInjectedGlobals: ['Array', 'JSON', 'Math', 'Object', 'Symbol'],
+      sandboxInjectedGlobals,
     },
     createNativeProject('ios'),
     createNativeProject('android'),

@@ -3,7 +3,7 @@ import LibsqlDatabase from 'libsql';
 import type { SqlDriver } from '@/db/driver.types';
 
 /** Opens `filePath`, or an in-memory database, in Node. */
-export function openLibsqlDriver(filePath = ':memory:'): SqlDriver {
+export function openLibsqlDriver(filePath = ':memory:', { yieldsPerQuery = true } = {}): SqlDriver {
   const connection = new LibsqlDatabase(filePath);
   return {
     async execute(sql) {
@@ -11,7 +11,7 @@ export function openLibsqlDriver(filePath = ':memory:'): SqlDriver {
     },
     async query(sql, parameters) {
       // expo-sqlite answers from another thread, so each query ends an event-loop turn.
-      await yieldToEventLoop();
+      if (yieldsPerQuery) await yieldToEventLoop();
       const statement = connection.prepare(sql);
       if (statement.columns().length > 0) return statement.raw().all(parameters) as unknown[][];
       statement.run(parameters);

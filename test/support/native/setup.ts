@@ -2,8 +2,6 @@ import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import './theme';
 
-// The first render compiles every lazily required module.
-jest.setTimeout(120_000);
 configure({ asyncUtilTimeout: 60_000 });
 
 // SQLite and sync update the UI between assertions, outside any `act` scope. Use `findBy` queries.
@@ -11,9 +9,10 @@ beforeAll(() => {
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 });
 
-// The query cache's five-minute eviction timers would keep the Jest process alive.
+// The query cache's five-minute eviction timers would keep Jest running, and each file's whole
+// module graph in memory.
 timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  setTimeout: (callback, delayMs) => (delayMs === 0 ? setTimeout(callback, 0) : 0),
   clearTimeout,
   setInterval,
   clearInterval,
