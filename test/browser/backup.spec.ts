@@ -1,11 +1,18 @@
-import { readFile } from 'node:fs/promises';
 import { exportText, openFilledApp } from '@test/support/backup';
 import { expectNoAccessibilityViolations } from '@test/support/browser/accessibility';
+import {
+  acceptDisclaimer,
+  downloadFile,
+  exportUserData,
+  openTab,
+  pressButton,
+} from '@test/support/browser/actions';
 import { openApp, openConnectedApp } from '@test/support/browser/app';
 import { expect, test } from '@test/support/browser/fixtures';
-import { exportUserData, getButton, openTab } from '@test/support/browser/settings';
+import { getButton } from '@test/support/browser/locators';
+import { TODAY } from '@test/support/dates';
 import { OWN_DATA_SETTINGS } from '@test/support/settings-seeds';
-import { createWearer, TEST_TODAY } from '@test/support/wearers';
+import { createWearer } from '@test/support/wearers';
 
 let fileText;
 let fileContent;
@@ -20,7 +27,7 @@ test.beforeAll(async () => {
 async function pickFile(page, text) {
   const [fileChooser] = await Promise.all([
     page.waitForEvent('filechooser'),
-    getButton(page, /^Restore from a file/).click(),
+    pressButton(page, /^Restore from a file/),
   ]);
   await fileChooser.setFiles({
     name: 'export.json',
@@ -31,8 +38,14 @@ async function pickFile(page, text) {
 
 async function restoreFile(page, text) {
   await pickFile(page, text);
-  await getButton(page, 'Restore').click();
+  await pressButton(page, 'Restore');
   await expect(page.getByRole('alertdialog')).toBeHidden();
+}
+
+async function openRestoredApp(page) {
+  await openApp(page, OWN_DATA_SETTINGS);
+  await openTab(page, 'Settings');
+  await restoreFile(page, fileText);
 }
 
 /** Polls, because rescoring continues after a restore. */
@@ -43,23 +56,15 @@ function expectExport(page, expected) {
 test('export, delete all, restore from Onboarding and export give the same records', async ({
   page,
 }) => {
-  await openApp(page, OWN_DATA_SETTINGS);
-  await openTab(page, 'Settings');
-  await restoreFile(page, fileText);
+  await openRestoredApp(page);
   await expectExport(page, fileContent);
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    getButton(page, /^Export/).click(),
-  ]);
+  const exportedFile = await downloadFile(getButton(page, /^Export/));
 
-  await getButton(page, /^Delete all local data/).click();
-  await getButton(page, 'Delete everything').click();
-  await getButton(page, 'Get started').click();
-  await page.getByRole('checkbox', { name: 'I understand' }).click();
-  await getButton(page, 'Next').click();
-  await page.getByRole('heading', { name: 'About you' }).waitFor();
-  await getButton(page, 'Next').click();
-  await restoreFile(page, await readFile(await download.path(), 'utf8'));
+  await pressButton(page, /^Delete all local data/);
+  await pressButton(page, 'Delete everything');
+  await acceptDisclaimer(page);
+  await pressButton(page, 'Next');
+  await restoreFile(page, exportedFile);
 
   await expect(getButton(page, /^Sleep score: 93/)).toBeVisible();
   await expectExport(page, fileContent);
@@ -68,15 +73,13 @@ test('export, delete all, restore from Onboarding and export give the same recor
 test('case 26: a second restore adds nothing, and a truncated file is refused', async ({
   page,
 }) => {
-  await openApp(page, OWN_DATA_SETTINGS);
-  await openTab(page, 'Settings');
-  await restoreFile(page, fileText);
+  await openRestoredApp(page);
   await restoreFile(page, fileText);
 
   await pickFile(page, fileText.slice(0, fileText.length / 2));
 
   await expect(page.getByRole('alertdialog')).toContainText('This file is incomplete or damaged.');
-  await getButton(page, 'OK').click();
+  await pressButton(page, 'OK');
   await expectExport(page, fileContent);
 });
 
@@ -96,8 +99,8 @@ test('a file from another account asks first, and Cancel keeps the synced histor
   );
   await getButton(page, 'Cancel').click({ trial: true });
   await expectNoAccessibilityViolations(page);
-  await getButton(page, 'Cancel').click();
+  await pressButton(page, 'Cancel');
   const { sleepSessions, journalEntries } = await exportUserData(page);
-  expect(sleepSessions.at(-1)).toMatchObject({ localDate: TEST_TODAY, durationMin: 400 });
+  expect(sleepSessions.at(-1)).toMatchObject({ localDate: TODAY, durationMin: 400 });
   expect(journalEntries).toEqual([]);
 });

@@ -1,13 +1,10 @@
-import { MINUTE_MS } from '@/domain/dates';
-import { openConnectedApp } from '@test/support/browser/app';
+import { HOUR_MS, MINUTE_MS } from '@/domain/dates';
+import { exportUserData, waitUntilSynced } from '@test/support/browser/actions';
+import { openConnectedApp, runBackgroundTask } from '@test/support/browser/app';
 import { expect, test } from '@test/support/browser/fixtures';
-import { getCard } from '@test/support/browser/overview';
+import { getButton, getOverviewCard, getSyncChip } from '@test/support/browser/locators';
 import { signIn } from '@test/support/browser/sign-in';
 import { createWearer } from '@test/support/wearers';
-
-const BACKFILL_TIMEOUT_MS = 60_000;
-
-const getRefreshButton = (page) => page.getByRole('button', { name: /^Refresh\./ });
 
 test.beforeEach(({ service }) => service.setWearer(createWearer()));
 
@@ -18,8 +15,8 @@ test('acceptance 2: today shows with a progress chip before the backfill ends', 
   service.setFaults([{ kind: 'timeout', dataType: 'heart-rate', afterRequests: 1 }]);
   await openConnectedApp(page);
 
-  await expect(getCard(page, 'Sleep score')).toContainText('85');
-  await expect(getRefreshButton(page)).toHaveText(/^Syncing history · \d+ of 90 days$/);
+  await expect(getOverviewCard(page, 'Sleep score')).toContainText('85');
+  await expect(getSyncChip(page)).toHaveText(/^Syncing history · \d+ of 90 days$/);
 });
 
 test('a 429 shows the time of the next try, and the backfill then resumes', async ({
@@ -37,14 +34,12 @@ test('a 429 shows the time of the next try, and the backfill then resumes', asyn
     },
   ]);
   await openConnectedApp(page, { settings: { clock: '12' } });
-  await expect(page.getByText(/^Next try at 9:4\d AM\.$/)).toBeVisible({
-    timeout: BACKFILL_TIMEOUT_MS,
-  });
-  await expect(getRefreshButton(page)).toContainText('History paused');
+  await expect(page.getByText(/^Next try at 9:4\d AM\.$/)).toBeVisible();
+  await expect(getSyncChip(page)).toContainText('History paused');
 
   await clock.advanceBy(10 * MINUTE_MS);
 
-  await expect(getRefreshButton(page)).toContainText('Synced', { timeout: BACKFILL_TIMEOUT_MS });
+  await expect(getSyncChip(page)).toContainText('Synced');
   await expect(page.getByText('Next try')).toBeHidden();
 });
 
@@ -54,13 +49,35 @@ test('case 21: after a 403 on sleep alone the rest syncs, and Sleep asks for acc
 }) => {
   service.setFaults([{ kind: 'forbidden', dataType: 'sleep' }]);
   await openConnectedApp(page);
-  await expect(getCard(page, 'Resting heart rate')).toContainText('55');
-  await expect(getCard(page, 'Sleep score')).toContainText('Needs your permission');
+  await expect(getOverviewCard(page, 'Resting heart rate')).toContainText('55');
+  await expect(getOverviewCard(page, 'Sleep score')).toContainText('Needs your permission');
 
   service.setFaults([]);
-  await signIn(page.getByRole('button', { name: 'Allow access' }).first());
+  await signIn(getButton(page, 'Allow access').first());
 
-  await expect(getCard(page, 'Sleep score')).toContainText('85');
+  await expect(getOverviewCard(page, 'Sleep score')).toContainText('85');
+});
+
+test.describe('after the day’s totals have stopped growing', () => {
+  test.use({ now: '2027-01-07T22:15:00Z' });
+
+  test('acceptance 7: a background sync keeps unchanged days and their update times', async ({
+    page,
+    service,
+    clock,
+  }) => {
+    await openConnectedApp(page);
+    await waitUntilSynced(page);
+    const { coverage, ...expectedData } = await exportUserData(page);
+    const requestCount = service.requests.length;
+
+    await clock.advanceBy(HOUR_MS);
+    await runBackgroundTask(page);
+
+    expect(service.requests.slice(requestCount).map(({ dataType }) => dataType)).toContain('sleep');
+    expect(expectedData.dailyMetrics.at(-1)).toHaveProperty('updatedAt');
+    expect(await exportUserData(page)).toMatchObject(expectedData);
+  });
 });
 
 test.describe('with saved history', () => {
@@ -70,8 +87,8 @@ test.describe('with saved history', () => {
   });
 
   async function expectSavedData(page) {
-    await expect(getCard(page, 'Sleep score')).toContainText('85');
-    await expect(getCard(page, 'Resting heart rate')).toContainText('55');
+    await expect(getOverviewCard(page, 'Sleep score')).toContainText('85');
+    await expect(getOverviewCard(page, 'Resting heart rate')).toContainText('55');
   }
 
   test('acceptance 10: a refresh while offline shows the notice and keeps the data', async ({
@@ -79,7 +96,7 @@ test.describe('with saved history', () => {
     context,
   }) => {
     await context.setOffline(true);
-    await getRefreshButton(page).click();
+    await getSyncChip(page).click();
 
     await expect(page.getByRole('alert')).toHaveText('Offline — showing saved data');
     await expectSavedData(page);
@@ -100,12 +117,14 @@ test.describe('with saved history', () => {
     page,
     service,
   }) => {
+    // A 403 during the backfill would deny single types instead.
+    await waitUntilSynced(page);
     service.setFaults([{ kind: 'forbidden' }]);
     await page.reload();
     await expect(page.getByRole('status')).toContainText('Reconnect to sync');
     const requestCount = service.requests.length;
 
-    await getRefreshButton(page).click();
+    await getSyncChip(page).click();
 
     await expect(page.getByRole('alert')).toHaveText('Reconnect to sync');
     expect(service.requests).toHaveLength(requestCount);
@@ -115,13 +134,13 @@ test.describe('with saved history', () => {
     await service.close();
     await page.reload();
 
-    await expect(getRefreshButton(page)).toContainText('Offline');
+    await expect(getSyncChip(page)).toContainText('Offline');
     await expectSavedData(page);
   });
 
   test('a malformed answer gives a clear message and loses nothing', async ({ page, service }) => {
     service.setFaults([{ kind: 'malformedShape' }]);
-    await getRefreshButton(page).click();
+    await getSyncChip(page).click();
 
     await expect(page.getByRole('status')).toContainText('Some new data couldn’t be read');
     await expectSavedData(page);

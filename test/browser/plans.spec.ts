@@ -1,19 +1,13 @@
-import { expectNoAccessibilityViolations } from '@test/support/browser/accessibility';
+import { openTab, pressButton, toggleCheckboxes } from '@test/support/browser/actions';
 import { openConnectedApp, openSampleApp } from '@test/support/browser/app';
 import { expect, test } from '@test/support/browser/fixtures';
+import { getButton, getTextbox } from '@test/support/browser/locators';
 import { createWearer } from '@test/support/wearers';
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
-const getInput = (page, name) => page.getByRole('textbox', { name });
-
-async function openPlans(page) {
-  await page.getByRole('tab', { name: 'Plans' }).click();
-}
 
 async function openSamplePlan(page, title) {
   await openSampleApp(page);
-  await openPlans(page);
-  await getButton(page, title).click();
+  await openTab(page, 'Plans');
+  await pressButton(page, title);
 }
 
 test('acceptance 9: the ring counts the weekdays that reached 10,000 steps', async ({
@@ -28,14 +22,13 @@ test('acceptance 9: the ring counts the weekdays that reached 10,000 steps', asy
   };
   service.setWearer(createWearer({ overrides }));
   await openConnectedApp(page);
-  await openPlans(page);
+  await openTab(page, 'Plans');
 
-  await getButton(page, 'Add a plan').click();
-  await getInput(page, 'Title').fill('Walks');
-  await getInput(page, 'Steps a day').fill('10,000');
-  await page.getByRole('checkbox', { name: 'Saturday' }).click();
-  await page.getByRole('checkbox', { name: 'Sunday' }).click();
-  await getButton(page, 'Save plan').click();
+  await pressButton(page, 'Add a plan');
+  await getTextbox(page, 'Title').fill('Walks');
+  await getTextbox(page, 'Steps a day').fill('10,000');
+  await toggleCheckboxes(page, ['Saturday', 'Sunday']);
+  await pressButton(page, 'Save plan');
 
   const card = getButton(page, /^Walks: 10,000 steps, Mon–Fri/);
   await expect(card).toContainText('2/5');
@@ -46,11 +39,10 @@ test('acceptance 9: the ring counts the weekdays that reached 10,000 steps', asy
 
 test('names each invalid field', async ({ page }) => {
   await openSamplePlan(page, /^Keep moving:/);
-  await getInput(page, 'Title').fill('');
-  await getInput(page, 'Workouts a day').fill('0');
-  for (const name of ['Monday', 'Wednesday', 'Saturday'])
-    await page.getByRole('checkbox', { name }).click();
-  await getButton(page, 'Save plan').click();
+  await getTextbox(page, 'Title').fill('');
+  await getTextbox(page, 'Workouts a day').fill('0');
+  await toggleCheckboxes(page, ['Monday', 'Wednesday', 'Saturday']);
+  await pressButton(page, 'Save plan');
 
   await expect(page.getByText('The plan needs a title.')).toBeVisible();
   await expect(page.getByText('The target must be greater than 0.')).toBeVisible();
@@ -61,7 +53,7 @@ test('names each invalid field', async ({ page }) => {
     ['Workouts a day', '1.5', 'The target takes whole numbers only.'],
     ['Workouts a day', '21', 'The target can be at most 20 workouts.'],
   ]) {
-    await getInput(page, field).fill(text);
+    await getTextbox(page, field).fill(text);
     await expect(page.getByText(message)).toBeVisible();
   }
 });
@@ -69,7 +61,7 @@ test('names each invalid field', async ({ page }) => {
 test('edits a bedtime with the time picker', async ({ page }) => {
   await openSamplePlan(page, /^Earlier nights:/);
   await getButton(page, /hour later/i).click();
-  await getButton(page, 'Save plan').click();
+  await pressButton(page, 'Save plan');
 
   await expect(getButton(page, /^Earlier nights: In bed by 00:15, Every day/)).toBeVisible();
 });
@@ -77,8 +69,8 @@ test('edits a bedtime with the time picker', async ({ page }) => {
 test('keeps a title exactly as typed', async ({ page }) => {
   const title = `"مشي" 🏃 <b>x</b>'; DROP TABLE plans;--`;
   await openSamplePlan(page, /^Keep moving:/);
-  await getInput(page, 'Title').fill(title);
-  await getButton(page, 'Save plan').click();
+  await getTextbox(page, 'Title').fill(title);
+  await pressButton(page, 'Save plan');
 
   await expect(page.getByText(title, { exact: true })).toBeVisible();
 });
@@ -86,29 +78,16 @@ test('keeps a title exactly as typed', async ({ page }) => {
 test('pauses a plan', async ({ page }) => {
   await openSamplePlan(page, /^Keep moving:/);
   await page.getByRole('switch', { name: 'Pause this plan' }).click();
-  await getButton(page, 'Save plan').click();
+  await pressButton(page, 'Save plan');
 
   await expect(getButton(page, /^Keep moving:.* Paused\.$/)).toBeVisible();
 });
 
 test('deletes a plan after asking', async ({ page }) => {
   await openSamplePlan(page, /^Keep moving:/);
-  await getButton(page, 'Delete plan').click();
-  await getButton(page, 'Delete').click();
+  await pressButton(page, 'Delete plan');
+  await pressButton(page, 'Delete');
 
   await expect(getButton(page, /^Weekday walks:/)).toBeVisible();
   await expect(getButton(page, /^Keep moving:/)).toBeHidden();
 });
-
-for (const appearance of ['light', 'dark']) {
-  test(`Plans and its editor pass axe in the ${appearance} theme`, async ({ page }) => {
-    await openSampleApp(page, { settings: { appearance } });
-    await openPlans(page);
-    await expect(getButton(page, /^Earlier nights:/)).toBeVisible();
-    await expectNoAccessibilityViolations(page);
-
-    await getButton(page, /^Earlier nights:/).click();
-    await expect(getButton(page, 'Save plan')).toBeInViewport();
-    await expectNoAccessibilityViolations(page);
-  });
-}

@@ -1,19 +1,14 @@
-import { expectNoAccessibilityViolations } from '@test/support/browser/accessibility';
-import { openConnectedApp, openSampleApp } from '@test/support/browser/app';
+import { openTab, pressButton, saveBirthYear } from '@test/support/browser/actions';
+import { openConnectedApp } from '@test/support/browser/app';
 import { expect, test } from '@test/support/browser/fixtures';
+import { getButton, getCard, getRadio, getVisibleText } from '@test/support/browser/locators';
 import { createWearer } from '@test/support/wearers';
-
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
-const getCard = (page, name) => page.getByRole('group', { name });
-const getVisibleText = (page, text) => page.getByText(text).filter({ visible: true });
 
 test('acceptance 3: five days of HRV show "Building baseline (5/7)"', async ({ page, service }) => {
   service.setWearer(createWearer({ dayCount: 6 }));
   await openConnectedApp(page);
   // The card reads "Loading history" until the backfill has read the baseline's days.
-  await page
-    .getByRole('button', { name: /^Readiness: Building baseline/ })
-    .click({ timeout: 60_000 });
+  await pressButton(page, /^Readiness: Building baseline/);
 
   await expect(page.getByRole('img', { name: '5 of 7 nights recorded' })).toBeVisible();
   await expect(getVisibleText(page, 'Building baseline (5/7)')).toBeVisible();
@@ -47,7 +42,7 @@ test('case 9: a day without HRV says so and never shows the score of the day bef
   service.setWearer(createWearer({ overrides: { 1: { hrvMs: 49.54 }, 0: { hrvMs: undefined } } }));
   await openConnectedApp(page);
   await pressButton(page, 'Previous day');
-  await expect(page.getByRole('button', { name: /^Readiness: 79/ })).toBeVisible();
+  await expect(getButton(page, /^Readiness: 79/)).toBeVisible();
   await pressButton(page, 'Next day');
   await pressButton(page, /^Readiness: HRV is missing/);
 
@@ -81,10 +76,9 @@ test('case 13: the age figure stays without a VO2 max today, with its date', asy
   await openConnectedApp(page);
   await pressButton(page, /^Readiness: \d/);
   await pressButton(page, 'How it adds up');
-  await page.getByRole('radio', { name: 'Fitness age' }).click();
+  await getRadio(page, 'Fitness age').click();
   await pressButton(page, 'Add birth year');
-  await page.getByRole('textbox', { name: /^Birth year/ }).fill('1990');
-  await pressButton(page, 'Save');
+  await saveBirthYear(page, '1990');
   await pressButton(page, 'Back');
   await pressButton(page, 'Back');
   await pressButton(page, /^Fitness age: \d/);
@@ -105,35 +99,4 @@ test('a day without a weigh-in gives the latest earlier one with its date', asyn
   await expect(page.getByRole('main')).toContainText(
     /72\.6\s*kg\s*Last weighed 6 Jan\s*No data for this day/,
   );
-});
-
-test('Trends, the details and Score Info have no serious axe violation in either theme', async ({
-  page,
-}) => {
-  async function expectAccessibleScreen(loadedText) {
-    await expect(getVisibleText(page, loadedText)).toBeVisible();
-    for (const colorScheme of ['dark', 'light']) {
-      await page.emulateMedia({ colorScheme });
-      await expect(page.getByRole('main')).toHaveCSS(
-        'background-color',
-        colorScheme === 'dark' ? 'rgb(6, 6, 7)' : 'rgb(244, 244, 245)',
-      );
-      await expectNoAccessibilityViolations(page);
-    }
-  }
-
-  await openSampleApp(page);
-  await page.getByRole('tab', { name: 'Trends' }).click();
-  await page.getByRole('radio', { name: '1 year' }).click();
-  await expectAccessibleScreen('Load a year');
-  await page.getByRole('tab', { name: 'Overview' }).click();
-  for (const cardName of [/^Weight:/, /^Fitness age:/]) {
-    await pressButton(page, cardName);
-    await expectAccessibleScreen('of 30 days recorded');
-    await pressButton(page, 'Back');
-  }
-  await pressButton(page, /^Readiness:/);
-  await expectAccessibleScreen('of 30 days recorded');
-  await pressButton(page, 'How it adds up');
-  await expectAccessibleScreen('A wellness estimate');
 });

@@ -1,7 +1,21 @@
+import {
+  exportUserData,
+  openTab,
+  pressButton,
+  saveBirthYear,
+  toggleCheckboxes,
+  waitUntilSynced,
+} from '@test/support/browser/actions';
 import { openApp, openConnectedApp } from '@test/support/browser/app';
 import { expect, test } from '@test/support/browser/fixtures';
-import { getCard } from '@test/support/browser/overview';
-import { exportUserData, getButton, openTab } from '@test/support/browser/settings';
+import {
+  getButton,
+  getOverviewCard,
+  getRadio,
+  getSharePreview,
+  getSyncChip,
+  getTextbox,
+} from '@test/support/browser/locators';
 import { signIn } from '@test/support/browser/sign-in';
 import { OWN_DATA_SETTINGS } from '@test/support/settings-seeds';
 import { createWearer } from '@test/support/wearers';
@@ -25,61 +39,49 @@ async function listStorageKeys(page, prefix) {
 const listTokenKeys = (page) => listStorageKeys(page, 'secret:');
 const listSettingsKeys = (page) => listStorageKeys(page, 'dawnline');
 const getSampleSwitch = (page) => page.getByRole('switch', { name: 'Sample mode' });
-const getRefreshButton = (page) => getButton(page, /^Refresh\./);
 
-async function waitUntilSynced(page) {
-  await expect(getRefreshButton(page)).toContainText('Synced', { timeout: 60_000 });
-}
-
-async function openSyncedSettings(page, options = {}) {
+async function openConnectedSettings(page, options = {}) {
   await openConnectedApp(page, options);
-  await waitUntilSynced(page);
   await openTab(page, 'Settings');
 }
 
 async function disconnect(page, choice) {
-  await getButton(page, 'Disconnect').click();
-  await getButton(page, choice).click();
+  await pressButton(page, 'Disconnect');
+  await pressButton(page, choice);
 }
 
 async function saveCheckIn(page, note) {
-  await page.getByRole('radio', { name: 'Mood 4' }).click();
-  await page.getByRole('radio', { name: 'Energy 3' }).click();
-  await page.getByRole('textbox', { name: 'Note' }).fill(note);
-  await getButton(page, 'Save check-in').click();
+  await getRadio(page, 'Mood 4').click();
+  await getRadio(page, 'Energy 3').click();
+  await getTextbox(page, 'Note').fill(note);
+  await pressButton(page, 'Save check-in');
   await expect(getButton(page, new RegExp(note))).toBeVisible();
 }
 
 async function addCheckIn(page, note) {
   await openTab(page, 'Journal');
-  await getButton(page, 'New check-in').click();
+  await pressButton(page, 'New check-in');
   await saveCheckIn(page, note);
-}
-
-async function saveBirthYear(page, birthYear) {
-  await getButton(page, /^Birth year and sex/).click();
-  await page.getByRole('textbox', { name: 'Birth year' }).fill(birthYear);
-  await getButton(page, 'Save').click();
 }
 
 async function browseScreens(page) {
   await openTab(page, 'Overview');
   for (const link of [
-    ...DETAIL_CARDS.map((label) => getCard(page, label)),
+    ...DETAIL_CARDS.map((label) => getOverviewCard(page, label)),
     getButton(page, 'Share'),
   ]) {
     await link.click();
-    await getButton(page, 'Back').click();
+    await pressButton(page, 'Back');
   }
   for (const name of ['Trends', 'Plans', 'Journal']) await openTab(page, name);
-  await getButton(page, /^Patterns/).click();
-  await getButton(page, 'Back').click();
+  await pressButton(page, /^Patterns/);
+  await pressButton(page, 'Back');
 }
 
 test.beforeEach(({ service }) => service.setWearer(createWearer()));
 
 test('disconnecting revokes the tokens and can keep the history', async ({ page, service }) => {
-  await openSyncedSettings(page);
+  await openConnectedSettings(page);
   expect(await listTokenKeys(page)).toHaveLength(1);
   await disconnect(page, 'Keep history');
 
@@ -89,18 +91,18 @@ test('disconnecting revokes the tokens and can keep the history', async ({ page,
     .toMatchObject({ path: '/revoke', status: 200 });
   expect(await listTokenKeys(page)).toEqual([]);
   await openTab(page, 'Overview');
-  await expect(getCard(page, 'Sleep score')).toContainText('85');
+  await expect(getOverviewCard(page, 'Sleep score')).toContainText('85');
 });
 
 test('disconnecting can delete the history, even if revoking fails', async ({ page, service }) => {
   service.setFaults([{ kind: 'revokeUnavailable' }]);
-  await openSyncedSettings(page);
+  await openConnectedSettings(page);
   await addCheckIn(page, 'My own note');
   await openTab(page, 'Settings');
   await disconnect(page, 'Delete history');
 
   await expect(page.getByText(/To finish, open .* and remove Dawnline/)).toBeVisible();
-  await getButton(page, 'OK').click();
+  await pressButton(page, 'OK');
   expect(await listTokenKeys(page)).toEqual([]);
   expect(await exportUserData(page)).toMatchObject({
     dailyMetrics: [],
@@ -111,22 +113,22 @@ test('disconnecting can delete the history, even if revoking fails', async ({ pa
 });
 
 test('connecting another account asks before it replaces the history', async ({ page }) => {
-  await openSyncedSettings(page);
+  await openConnectedSettings(page);
   await disconnect(page, 'Keep history');
   await signIn(getButton(page, /^Connect Not connected/), { login: 'no-band' });
-  await getButton(page, 'Replace history').click();
+  await pressButton(page, 'Replace history');
 
-  await expect(page.getByText('No band in this account')).toBeVisible({ timeout: 60_000 });
+  await expect(page.getByText('No band in this account')).toBeVisible();
   expect((await exportUserData(page)).sleepSessions).toEqual([]);
 });
 
 test('a withheld permission can be granted later', async ({ page }) => {
-  await openSyncedSettings(page, { deniedScopes: ['sleep'] });
+  await openConnectedSettings(page, { deniedScopes: ['sleep'] });
   await signIn(getButton(page, 'Allow more access Add your sleep'));
 
   await expect(getButton(page, /^Allow more access/)).toBeHidden();
   await openTab(page, 'Overview');
-  await expect(getCard(page, 'Sleep score')).toContainText('85');
+  await expect(getOverviewCard(page, 'Sleep score')).toContainText('85');
 });
 
 test('deleting all data during a sync leaves nothing', async ({ page, service }) => {
@@ -138,15 +140,15 @@ test('deleting all data during a sync leaves nothing', async ({ page, service })
   await addCheckIn(page, 'My own note');
   await openTab(page, 'Settings');
   await signIn(getButton(page, /^Connect Not connected/));
-  await expect(getRefreshButton(page)).toContainText('Syncing history');
+  await expect(getSyncChip(page)).toContainText('Syncing history');
 
   await openTab(page, 'Settings');
-  await getButton(page, 'Delete all local data').click();
-  await getButton(page, 'Delete everything').click();
+  await pressButton(page, 'Delete all local data');
+  await pressButton(page, 'Delete everything');
   await expect(page.getByText(/To finish, open .* and remove Dawnline/)).toBeVisible();
   service.setFaults([]);
   const requestCount = service.requests.length;
-  await getButton(page, 'OK').click();
+  await pressButton(page, 'OK');
 
   await expect(getButton(page, 'Get started')).toBeVisible();
   expect(await listTokenKeys(page)).toEqual([]);
@@ -157,25 +159,39 @@ test('deleting all data during a sync leaves nothing', async ({ page, service })
   expect(service.requests).toHaveLength(requestCount);
 });
 
-test('case 15: the weight card survives kg, lb and kg again', async ({ page }) => {
+test('case 15: the card, the axis and the share card follow the weight unit', async ({ page }) => {
   await openConnectedApp(page);
-  await expect(getCard(page, 'Weight')).toContainText('72.6kg');
+  await expect(getOverviewCard(page, 'Weight')).toContainText('72.6kg');
 
-  for (const [unit, expectedText] of [
-    ['Pounds', '160.1lb'],
-    ['Kilograms', '72.6kg'],
+  for (const { unitName, unit, value, axisLabel } of [
+    { unitName: 'pounds', unit: 'lb', value: '160.1', axisLabel: '160' },
+    { unitName: 'kilograms', unit: 'kg', value: '72.6', axisLabel: '73' },
   ]) {
     await openTab(page, 'Settings');
-    await page.getByRole('radio', { name: unit }).click();
+    await getRadio(page, unitName).click();
+
+    await openTab(page, 'Trends');
+    await getRadio(page, 'Weight').click();
+    const chart = page.getByRole('img', {
+      name: `Weight over 30 days: average ${value} ${unitName}`,
+    });
+    await expect(chart.getByText(axisLabel, { exact: true })).toBeVisible();
+
     await openTab(page, 'Overview');
-    await expect(getCard(page, 'Weight')).toContainText(expectedText);
+    await expect(getOverviewCard(page, 'Weight')).toContainText(value + unit);
+
+    await pressButton(page, 'Share');
+    await toggleCheckboxes(page, ['HRV', 'Weight']);
+    await expect(getSharePreview(page)).toContainText(`${value} ${unit}`, { useInnerText: true });
+    await pressButton(page, 'Back');
   }
 });
 
 test('sample mode leaves the stored data unchanged', async ({ page, service, clock }) => {
   // Otherwise today's totals grow between the two exports.
   service.setLastUploadTime(clock.now());
-  await openSyncedSettings(page);
+  await openConnectedApp(page);
+  await waitUntilSynced(page);
   await addCheckIn(page, 'My own note');
   const expectedExport = await exportUserData(page);
 
@@ -193,8 +209,8 @@ test('sample mode leaves the stored data unchanged', async ({ page, service, clo
   await openTab(page, 'Journal');
   await expect(getButton(page, /: mood \d of 5/)).toHaveText([/My own note/]);
   await openTab(page, 'Overview');
-  await expect(getCard(page, 'Weight')).toContainText('72.6kg');
-  await expect(getCard(page, 'Fitness age')).toContainText('Add your birth year');
+  await expect(getOverviewCard(page, 'Weight')).toContainText('72.6kg');
+  await expect(getOverviewCard(page, 'Fitness age')).toContainText('Add your birth year');
   expect(await exportUserData(page)).toEqual(expectedExport);
 });
 
@@ -207,7 +223,10 @@ test('requests reach only the app and the service, which gets none in sample mod
   const origins = [];
   context.on('request', (request) => origins.push(new URL(request.url()).origin));
 
-  await openSyncedSettings(page);
+  await openConnectedApp(page);
+  await waitUntilSynced(page);
+  await openTab(page, 'Settings');
+  await pressButton(page, /^Birth year and sex/);
   await saveBirthYear(page, '1991');
   await addCheckIn(page, 'My own note');
   await browseScreens(page);

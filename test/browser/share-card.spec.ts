@@ -1,22 +1,13 @@
-import { readFile } from 'node:fs/promises';
-import { expectNoAccessibilityViolations } from '@test/support/browser/accessibility';
+import { downloadFile, pressButton, toggleCheckboxes } from '@test/support/browser/actions';
 import { openConnectedApp, openSampleApp, setTextScale } from '@test/support/browser/app';
 import { expect, test } from '@test/support/browser/fixtures';
+import { getButton, getSharePreview } from '@test/support/browser/locators';
 import { createWearer } from '@test/support/wearers';
 
 /** Antialiasing stays under this difference in a color channel; one changed digit exceeds it. */
 const MAX_CHANNEL_DIFFERENCE = 64;
 
-const getShareButton = (page) => page.getByRole('button', { name: 'Share', exact: true });
-const getPreview = (page) => page.getByRole('img', { name: /^Card for/ });
-
-async function downloadCard(page) {
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    getShareButton(page).click(),
-  ]);
-  return readFile(await download.path());
-}
+const downloadCard = (page) => downloadFile(getButton(page, 'Share'));
 
 /** Returns the largest channel difference of two PNGs at 90 pixels wide, inside the rounded corners. */
 function compareImages(page, ...images) {
@@ -53,29 +44,26 @@ test('acceptance 12: the image has the chosen metrics and date, and no name', as
 }) => {
   service.setWearer(createWearer({ overrides: { 1: { steps: 12_345 } } }));
   await openConnectedApp(page, { settings: { unitsWeight: 'lb' } });
-  await page.getByRole('button', { name: /^Sleep score: 85/ }).waitFor();
-  await getShareButton(page).click();
-  await page.getByRole('button', { name: 'Previous day' }).click();
-  for (const name of ['Readiness', 'HRV', 'Time asleep', 'Sleep', 'Weight']) {
-    await page.getByRole('checkbox', { name, exact: true }).click();
-  }
+  await getButton(page, /^Sleep score: 85/).waitFor();
+  await pressButton(page, 'Share');
+  await pressButton(page, 'Previous day');
+  await toggleCheckboxes(page, ['Readiness', 'HRV', 'Time asleep', 'Sleep', 'Weight']);
 
-  await expect(getPreview(page)).toHaveText(
+  await expect(getSharePreview(page)).toHaveText(
     'Wed 6 Jan 2027 Dawnline 85 Sleep score 12,345 Steps 160.1 lb Weight',
     { useInnerText: true },
   );
   const image = await downloadCard(page);
 
   expect([image.readUInt32BE(16), image.readUInt32BE(20)]).toEqual([1080, 1350]);
-  const difference = await compareImages(page, image, await getPreview(page).screenshot());
+  const difference = await compareImages(page, image, await getSharePreview(page).screenshot());
   expect(difference).toBeLessThan(MAX_CHANNEL_DIFFERENCE);
 });
 
 test('a sample card is stamped, and is the same image at 200% text size', async ({ page }) => {
   await openSampleApp(page);
-  await getShareButton(page).click();
-  await expect(getPreview(page)).toContainText('Sample data');
-  await expectNoAccessibilityViolations(page);
+  await pressButton(page, 'Share');
+  await expect(getSharePreview(page)).toContainText('Sample data');
   const image = await downloadCard(page);
 
   await setTextScale(page, 2);

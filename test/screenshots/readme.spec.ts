@@ -1,6 +1,7 @@
+import { openTab, pressButton } from '@test/support/browser/actions';
 import { openSampleApp } from '@test/support/browser/app';
 import { expect, test } from '@test/support/browser/fixtures';
-import { getButton, openTab } from '@test/support/browser/settings';
+import { getButton, getCard } from '@test/support/browser/locators';
 
 const OUTPUT_DIRECTORY = 'docs/screenshots';
 
@@ -9,13 +10,13 @@ const SCREENS = [
   {
     name: 'sleep',
     appearance: 'dark',
-    open: (page) => getButton(page, /^Sleep score:/).click(),
+    open: (page) => pressButton(page, /^Sleep score:/),
     expectedText: 'Stages',
   },
   {
     name: 'score-info',
     appearance: 'light',
-    open: (page) => getButton(page, /adds up/).click(),
+    open: (page) => pressButton(page, /adds up/),
     expectedText: 'z-score',
   },
   {
@@ -34,7 +35,7 @@ for (const { name, appearance, open, expectedText } of SCREENS) {
 
     await open(page);
     await expect(page.getByText(expectedText).first()).toBeVisible();
-    await expect(page.getByRole('group', { name: 'Loading' })).toHaveCount(0);
+    await expect(getCard(page, 'Loading')).toHaveCount(0);
     await page.mouse.move(0, 0);
     await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.png` });
   });

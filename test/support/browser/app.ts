@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 import type { Settings } from '@/domain/settings';
 import type { PreviewGlobals } from '@dev/browser/preview-globals';
-import { OWN_DATA_SETTINGS, SAMPLE_SETTINGS } from '../settings-seeds';
+import { LAST_STEP_SETTINGS, SAMPLE_SETTINGS } from '../settings-seeds';
+import { getButton } from './locators';
 import { signIn, type SignInOptions } from './sign-in';
 
 /** In a browser, MMKV stores each entry in localStorage as `<instance id>\<key>`. */
@@ -15,10 +16,10 @@ interface OpenOptions {
 export async function openApp(page: Page, settings: Partial<Settings>): Promise<void> {
   // A static file on the app's origin. An init script would overwrite the settings on every reload.
   await page.goto('/metadata.json');
-  await page.evaluate(
-    ([key, json]) => localStorage.setItem(key, json),
-    [SETTINGS_STORAGE_KEY, JSON.stringify(settings)] as const,
-  );
+  await page.evaluate(([key, json]) => localStorage.setItem(key, json), [
+    SETTINGS_STORAGE_KEY,
+    JSON.stringify(settings),
+  ] as const);
   await page.goto('/');
 }
 
@@ -27,16 +28,13 @@ export async function openSampleApp(page: Page, { settings }: OpenOptions = {}):
   await openApp(page, { ...SAMPLE_SETTINGS, ...settings });
 }
 
-/** Opens Overview and connects from there. The first sync may still be running on return. */
+/** Connects from the last step of Onboarding. The first sync may still be running on return. */
 export async function openConnectedApp(
   page: Page,
   { settings, ...signInOptions }: OpenOptions & SignInOptions = {},
 ): Promise<void> {
-  await openApp(page, { ...OWN_DATA_SETTINGS, ...settings });
-  const tabBar = await page.getByRole('tablist').elementHandle();
-  await signIn(page.getByRole('button', { name: 'Connect', exact: true }), signInOptions);
-  // First Sync replaces the tabs, which would undo any navigation made before it.
-  await tabBar?.waitForElementState('hidden');
+  await openApp(page, { ...LAST_STEP_SETTINGS, ...settings });
+  await signIn(getButton(page, 'Connect'), signInOptions);
 }
 
 /** Scales text until the next page load, as the system text size does. 2 is 200%. */
