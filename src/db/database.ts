@@ -60,7 +60,7 @@ export async function openDatabase(driver: SqlDriver): Promise<Database> {
   try {
     await applyMigrations(driver, migrations);
     await initializeProfile(createOrm(driver.query));
-    await driver.execute('PRAGMA journal_mode = WAL');
+    await driver.execute('PRAGMA secure_delete = ON; PRAGMA journal_mode = WAL');
     return createDatabase(driver);
   } catch (error) {
     await driver.close();
