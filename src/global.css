@@ -3,6 +3,8 @@
 @import 'heroui-native/styles';
 
 @source '../node_modules/heroui-native/lib';
+/* The examples in the package's documentation would add unused classes to the bundle. */
+@source not '../node_modules/heroui-native/**/*.md';
 
 @theme {
   --font-normal: 'Inter_400Regular';
