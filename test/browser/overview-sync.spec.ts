@@ -91,6 +91,11 @@ test.describe('with saved history', () => {
     await expect(getOverviewCard(page, 'Resting heart rate')).toContainText('55');
   }
 
+  async function expectBannerAfterReload(page) {
+    await page.reload();
+    await expect(page.getByRole('status')).toContainText('Reconnect to sync');
+  }
+
   test('acceptance 10: a refresh while offline shows the notice and keeps the data', async ({
     page,
     context,
@@ -107,9 +112,8 @@ test.describe('with saved history', () => {
     service,
   }) => {
     service.setFaults([{ kind: 'revokedAccess' }]);
-    await page.reload();
 
-    await expect(page.getByRole('status')).toContainText('Reconnect to sync');
+    await expectBannerAfterReload(page);
     await expectSavedData(page);
   });
 
@@ -120,8 +124,7 @@ test.describe('with saved history', () => {
     // A 403 during the backfill would deny single types instead.
     await waitUntilSynced(page);
     service.setFaults([{ kind: 'forbidden' }]);
-    await page.reload();
-    await expect(page.getByRole('status')).toContainText('Reconnect to sync');
+    await expectBannerAfterReload(page);
     const requestCount = service.requests.length;
 
     await getSyncChip(page).click();

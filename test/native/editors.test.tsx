@@ -2,18 +2,19 @@ import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { Sheet } from '@/components/overlays/Sheet';
 import { openLibsqlDriver } from '@dev/node/libsql-driver';
-import {
-  openTab,
-  pressButton,
-  pressControl,
-  pressSystemBack,
-  typeText,
-} from '@test/support/native/actions';
+import { openTab, pressButton, pressControl, typeText } from '@test/support/native/actions';
 import { renderApp } from '@test/support/native/render-app';
+import { pressSystemBack } from '@test/support/native/system-back';
 
 let driver;
 
-const setReadOnly = (isReadOnly) => driver.execute(`PRAGMA query_only = ${isReadOnly}`);
+/** Presses the save button while the database is read-only. */
+async function expectFailedSave(buttonLabel) {
+  await driver.execute('PRAGMA query_only = ON');
+  await pressButton(buttonLabel);
+  expect(await screen.findByText(/couldn’t be saved/)).toBeOnTheScreen();
+  await driver.execute('PRAGMA query_only = OFF');
+}
 
 /** The content of a closed sheet stays mounted, because Jest never ends its animation. */
 const countOpenSheets = () =>
@@ -35,12 +36,9 @@ describe('the check-in editor', () => {
     await pressControl('radio', 'Energy 2, Tired');
     await typeText('Note', 'Late flight');
 
-    await setReadOnly(true);
-    await pressButton('Save check-in');
-    expect(await screen.findByText(/couldn’t be saved/)).toBeOnTheScreen();
+    await expectFailedSave('Save check-in');
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('Late flight');
 
-    await setReadOnly(false);
     await pressButton('Save check-in');
     const expectedLabel = 'Today: mood 4 of 5, energy 2 of 5. “Late flight”';
     expect(await screen.findByLabelText(expectedLabel)).toBeOnTheScreen();
@@ -85,12 +83,9 @@ test('the plan editor keeps the plan after a failed save, and stores it on a ret
   await typeText('Title', 'Walks');
   await typeText('Steps a day', '10,000');
 
-  await setReadOnly(true);
-  await pressButton('Save plan');
-  expect(await screen.findByText(/couldn’t be saved/)).toBeOnTheScreen();
+  await expectFailedSave('Save plan');
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Walks');
 
-  await setReadOnly(false);
   await pressButton('Save plan');
   expect(await screen.findByLabelText(/^Walks: 10,000 steps, Every day/)).toBeOnTheScreen();
 });

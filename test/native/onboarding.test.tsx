@@ -1,14 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { createTestDeviceServices } from '@dev/node/test-device-services';
-import {
-  openTab,
-  pressButton,
-  pressControl,
-  pressSystemBack,
-  typeText,
-} from '@test/support/native/actions';
+import { openTab, pressButton, pressControl, typeText } from '@test/support/native/actions';
 import { renderApp } from '@test/support/native/render-app';
+import { pressSystemBack } from '@test/support/native/system-back';
 import { createFixedService } from '@test/support/sync/fixed-service';
 
 async function openDemographicsStep() {

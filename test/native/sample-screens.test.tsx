@@ -114,7 +114,7 @@ describe('Share Card', () => {
     });
   });
 
-  /** Jest has no layout pass, so the event that starts the capture is sent by hand. */
+  /** Jest has no layout pass, so this fires the `onLayout` event that starts the capture. */
   const layOutCaptureSurface = () =>
     act(async () => screen.UNSAFE_getByType(CaptureSurface).props.onLayout());
 

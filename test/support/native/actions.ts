@@ -1,7 +1,4 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
-
-const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
 
 /** Waits until the control is enabled, and presses it. */
 export async function pressControl(role: string, name: string | RegExp): Promise<void> {
@@ -16,9 +13,4 @@ export const openTab = (name: string) => pressControl('tab', name);
 export async function typeText(label: string, text: string): Promise<void> {
   const input = await screen.findByLabelText(label);
   await act(async () => fireEvent.changeText(input, text));
-}
-
-/** Calls the newest listener of Android's back button. */
-export function pressSystemBack(): void {
-  act(() => void addBackListener.mock.lastCall?.[1]());
 }
