@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@/domain/dates';
-import { pressButton } from '@test/support/browser/actions';
+import { pressButton, waitUntilSynced } from '@test/support/browser/actions';
 import { openConnectedApp } from '@test/support/browser/app';
 import { expect, test } from '@test/support/browser/fixtures';
 import { getButton, getOverviewCard } from '@test/support/browser/locators';
@@ -42,6 +42,7 @@ test.describe('at 23:50', () => {
   test('the date rolls over while the app is open', async ({ page, service, clock }) => {
     service.setWearer(createWearer());
     await openConnectedApp(page);
+    await waitUntilSynced(page);
     await expect(getOverviewCard(page, 'Bedtime tonight')).toBeVisible();
 
     await clock.advanceBy(11 * MINUTE_MS);
