@@ -3,6 +3,8 @@ import { useEffect } from 'react';
 import type { ButtonAction } from '@/components/AppButton';
 import { useConnect } from '@/contexts/ConnectProvider';
 import { useRuntime } from '@/contexts/runtime-context';
+import { useToday } from '@/contexts/TimeProvider';
+import { useDayReport } from '@/hooks/useDayReport';
 import { useObservable } from '@/hooks/useObservable';
 import { useSyncMessage } from '@/hooks/useSyncMessage';
 import type { SyncMessage } from '@/lib/sync-messages';
@@ -32,10 +34,13 @@ export function useFirstSync() {
   const syncMessage = useSyncMessage(userDataset);
   const retry = useMutation({ mutationFn: userDataset.sync.syncToday });
   const state = getFirstSyncState(activity);
+  // The cached report lags behind the database, and Overview would open on its unscored state.
+  const isReportUnscored = useDayReport(useToday()).data?.scores === null;
+  const isFinished = state === 'stored' && (!isReportUnscored || activity.outcome.problem !== null);
 
   useEffect(() => {
-    if (state === 'stored') account.endFirstSync();
-  }, [state, account]);
+    if (isFinished) account.endFirstSync();
+  }, [isFinished, account]);
 
   function describeState(): SyncMessage & { action?: ButtonAction } {
     if (state !== 'stopped') return LOADING_MESSAGE;
