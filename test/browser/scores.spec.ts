@@ -1,4 +1,4 @@
-import { openTab, pressButton, saveBirthYear } from '@test/support/browser/actions';
+import { pressButton, saveBirthYear } from '@test/support/browser/actions';
 import { openConnectedApp } from '@test/support/browser/app';
 import { expect, test } from '@test/support/browser/fixtures';
 import { getButton, getCard, getRadio, getVisibleText } from '@test/support/browser/locators';
