@@ -1,24 +1,18 @@
 import { test as base, expect, type ConsoleMessage } from '@playwright/test';
 import type { PreviewGlobals } from '@dev/browser/preview-globals';
 import { startHealthService, type HealthService } from '@dev/health-service/server';
-import { loadWearerFile } from '@dev/health-service/wearer';
 import { TEST_NOW } from '@dev/node/test-time';
 import { serveWebBuild, type WebServer } from '@dev/preview/web-build';
 
-/** Set these with `test.use`, like Playwright's own `timezoneId`, `locale` and `colorScheme`. */
+/** Set with `test.use`, like Playwright's own `timezoneId`, `locale` and `colorScheme`. */
 interface TestOptions {
   /** The ISO 8601 instant at which the clocks of the page and the stand-in start running. */
   now: string;
-  /** The path of a wearer file to serve as the default login. */
-  wearerPath: string | null;
-  latencyMs: number;
-  /** Matches the console errors and uncaught errors that the test provokes. */
-  expectedErrors: RegExp | null;
 }
 
 interface TestClock {
   now(): number;
-  /** Moves the page and the stand-in forward, and fires the page's timers that are due. */
+  /** Moves both clocks forward. Due timers fire, so any request in flight times out. */
   advanceBy(durationMs: number): Promise<void>;
 }
 
@@ -38,9 +32,6 @@ function isFailedServiceRequest(message: ConsoleMessage, service: HealthService)
 
 export const test = base.extend<TestOptions & TestFixtures, { webServer: WebServer }>({
   now: [TEST_NOW, { option: true }],
-  wearerPath: [null, { option: true }],
-  latencyMs: [0, { option: true }],
-  expectedErrors: [null, { option: true }],
 
   webServer: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern.
@@ -66,13 +57,8 @@ export const test = base.extend<TestOptions & TestFixtures, { webServer: WebServ
     });
   },
 
-  service: async ({ context, clock, timezoneId, wearerPath, latencyMs }, provide) => {
-    const service = await startHealthService({
-      now: clock.now,
-      timeZone: timezoneId,
-      wearer: wearerPath === null ? undefined : loadWearerFile(wearerPath),
-      latencyMs,
-    });
+  service: async ({ context, clock, timezoneId }, provide) => {
+    const service = await startHealthService({ now: clock.now, timeZone: timezoneId });
     const globals: PreviewGlobals = { dawnlineStandInUrl: service.url };
     await context.addInitScript((values) => void Object.assign(globalThis, values), globals);
     await provide(service);
@@ -80,7 +66,7 @@ export const test = base.extend<TestOptions & TestFixtures, { webServer: WebServ
   },
 
   errorCheck: [
-    async ({ context, service, expectedErrors }, provide) => {
+    async ({ context, service }, provide) => {
       const errors: string[] = [];
       context.on('weberror', (event) => errors.push(event.error().stack ?? String(event.error())));
       context.on('console', (message) => {
@@ -89,8 +75,7 @@ export const test = base.extend<TestOptions & TestFixtures, { webServer: WebServ
         }
       });
       await provide();
-      const unexpectedErrors = errors.filter((error) => !expectedErrors?.test(error));
-      expect(unexpectedErrors, 'console errors and uncaught errors').toEqual([]);
+      expect(errors, 'console errors and uncaught errors').toEqual([]);
     },
     { auto: true },
   ],
