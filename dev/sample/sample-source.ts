@@ -12,8 +12,8 @@ import type { DailyValues, HeartRateDay } from '@/domain/records';
 import { isPresent } from '@/domain/statistics';
 import type { Clock } from '@/services/device/device.types';
 import { createFetchDay } from '@/services/health/day-reads';
-import { HealthError } from '@/services/health/health-error';
 import type { HealthSource } from '@/services/health/health-source';
+import { HealthSourceError } from '@/services/health/health-source-error';
 import type { BandDay, BandHistory } from './band-history.types';
 import { getUploadedDay, readUploadedHeartRate } from './uploads';
 
@@ -73,7 +73,7 @@ export function createSampleSource(history: BandHistory, clock: Clock): HealthSo
 
   const fetchRange: HealthSource['fetchRange'] = async (request, signal) => {
     if (signal.aborted)
-      throw new HealthError('aborted', `The read of ${request.type} was aborted.`);
+      throw new HealthSourceError('aborted', `The read of ${request.type} was aborted.`);
     const records = readRecords(history, request, getUploadTime());
     return { ...request, records, rejectedCount: 0 } as ReadResult;
   };

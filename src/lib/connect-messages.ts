@@ -1,5 +1,5 @@
 import { isDiskFullError } from '@/db/database-errors';
-import { HealthError } from '@/services/health/health-error';
+import { HealthSourceError } from '@/services/health/health-source-error';
 
 interface ErrorDescription {
   title: string;
@@ -16,7 +16,7 @@ export function describeConnectError(error: unknown, serviceName: string): Error
     };
   }
 
-  switch (error instanceof HealthError ? error.kind : undefined) {
+  switch (error instanceof HealthSourceError ? error.kind : undefined) {
     case 'notConfigured':
       return {
         title: 'Connecting isn’t set up',

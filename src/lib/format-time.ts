@@ -33,7 +33,11 @@ export function formatHourTick(minuteOfDay: number, clock: ClockFormat): string 
 }
 
 /** Formats `instant` at the offset that it was recorded in. */
-export function formatTime(instant: Instant, offsetMin: number, clock: ClockFormat): string {
+export function formatRecordedTime(
+  instant: Instant,
+  offsetMin: number,
+  clock: ClockFormat,
+): string {
   return formatMinuteOfDay(getMinuteOfDay(instant, offsetMin), clock);
 }
 

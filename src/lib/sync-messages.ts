@@ -1,7 +1,7 @@
 import type { Instant } from '@/domain/dates';
 import { getZoneOffsetMin } from '@/domain/time-zones';
 import type { SyncProblem } from '@/services/sync/sync.types';
-import { formatTime, type ClockFormat } from './format-time';
+import { formatRecordedTime, type ClockFormat } from './format-time';
 
 export interface SyncMessage {
   /** What happened. It can stand alone in a toast or a row. */
@@ -19,7 +19,7 @@ interface SyncMessageContext {
 
 function describeNextTry({ retryAt, timeZone, clock }: SyncMessageContext): string {
   if (retryAt === null) return 'Dawnline tries again in a few minutes.';
-  return `Next try at ${formatTime(retryAt, getZoneOffsetMin(retryAt, timeZone), clock)}.`;
+  return `Next try at ${formatRecordedTime(retryAt, getZoneOffsetMin(retryAt, timeZone), clock)}.`;
 }
 
 export function describeSyncProblem(

@@ -16,8 +16,8 @@ import { SleepBalanceInfoScreen } from '@/screens/app/sleep/SleepBalanceInfo.scr
 import { StressScreen } from '@/screens/app/sleep/Stress.screen';
 import { WeightScreen } from '@/screens/app/weight/Weight.screen';
 import { FirstSyncScreen } from '@/screens/onboarding/FirstSync.screen';
+import { IntroScreen } from '@/screens/onboarding/Intro.screen';
 import { SetupScreen } from '@/screens/onboarding/Setup.screen';
-import { WelcomeScreen } from '@/screens/onboarding/Welcome.screen';
 import { useNavigationTheme } from '@/theme/useNavigationTheme';
 import type { RootRoutes } from './routes.types';
 import { TabNavigator } from './TabNavigator';
@@ -38,16 +38,16 @@ export function RootNavigator() {
   useAutoSync();
 
   // A phase opens on its first screen, and an accepted disclaimer skips Welcome.
-  const welcomeScreen = <Stack.Screen name="Welcome" component={WelcomeScreen} />;
+  const introScreen = <Stack.Screen name="Intro" component={IntroScreen} />;
 
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         {phase === 'onboarding' && (
           <>
-            {!hasAcceptedDisclaimer && welcomeScreen}
+            {!hasAcceptedDisclaimer && introScreen}
             <Stack.Screen name="Setup" component={SetupScreen} />
-            {hasAcceptedDisclaimer && welcomeScreen}
+            {hasAcceptedDisclaimer && introScreen}
           </>
         )}
         {phase === 'firstSync' && <Stack.Screen name="FirstSync" component={FirstSyncScreen} />}

@@ -14,7 +14,7 @@ export type DetailRoute =
   'Sleep' | 'Readiness' | 'Stress' | 'Activity' | 'Heart' | 'Weight' | 'FitnessAge';
 
 export type RootRoutes = Record<DetailRoute, undefined> & {
-  Welcome: undefined;
+  Intro: undefined;
   Setup: undefined;
   FirstSync: undefined;
   Main: NavigatorScreenParams<TabRoutes> | undefined;

@@ -14,7 +14,7 @@ export interface InFlightRead extends ReadRequest {
   result: Promise<ReadResult>;
 }
 
-/** The app's only view of the health service. Every failure is a `HealthError`. */
+/** The app's only view of the health service. Every failure is a `HealthSourceError`. */
 export interface HealthSource {
   /** The longest range, in days, that one request should cover for each type. */
   readonly maxRangeDays: Readonly<Record<DataType, number>>;

@@ -1,4 +1,4 @@
-import { HealthError, type HealthErrorKind } from '@/services/health/health-error';
+import { HealthSourceError, type HealthErrorKind } from '@/services/health/health-source-error';
 import type { ReadFailure, ReadSubject, SyncProblem, SyncRun } from './sync.types';
 
 /** These affect every request, so they end the run. Any other failure skips one data type. */
@@ -22,7 +22,7 @@ export function findFailureKind(run: SyncRun, subject: ReadSubject): HealthError
   return run.failures.find((failure) => failure.subject === subject)?.error.kind;
 }
 
-/** Awaits `request`. A `HealthError` is added to `run.failures` and gives undefined. */
+/** Awaits `request`. A `HealthSourceError` is added to `run.failures` and gives undefined. */
 export async function captureFailure<Result>(
   run: SyncRun,
   subject: ReadSubject,
@@ -31,7 +31,7 @@ export async function captureFailure<Result>(
   try {
     return await request;
   } catch (error) {
-    if (!(error instanceof HealthError)) throw error;
+    if (!(error instanceof HealthSourceError)) throw error;
     run.failures.push({ subject, error });
     return undefined;
   }

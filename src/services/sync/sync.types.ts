@@ -2,8 +2,8 @@ import type { Database } from '@/db/database.types';
 import type { DataType } from '@/domain/data-types';
 import type { Instant } from '@/domain/dates';
 import type { Clock, NetworkMonitor } from '@/services/device/device.types';
-import type { HealthError } from '@/services/health/health-error';
 import type { HealthSource } from '@/services/health/health-source';
+import type { HealthSourceError } from '@/services/health/health-source-error';
 
 export type ReadSubject = DataType | 'device';
 
@@ -50,7 +50,7 @@ export interface SyncDependencies extends LocalDependencies {
 
 export interface ReadFailure {
   subject: ReadSubject;
-  error: HealthError;
+  error: HealthSourceError;
 }
 
 /** One pass over the work that is due. */

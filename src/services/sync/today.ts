@@ -8,7 +8,7 @@ import type { SyncJob } from '@/domain/sync.types';
 import { getToday } from '@/services/current-date';
 import type { Clock } from '@/services/device/device.types';
 import { RECENT_DAY_COUNT } from '@/services/health/day-reads';
-import { HealthError } from '@/services/health/health-error';
+import { HealthSourceError } from '@/services/health/health-source-error';
 import { captureFailure, findFailureKind, selectProblem } from './failures';
 import { NO_PROBLEM } from './outcome';
 import { planAfterToday } from './planning';
@@ -78,7 +78,7 @@ async function readToday(
   const permittedTypes = types.filter((type) => !deniedTypes.includes(type));
   const [firstDeniedType] = deniedTypes;
   if (firstDeniedType && permittedTypes.length === 0) {
-    const error = new HealthError('revoked', `All ${types.length} data types were forbidden`);
+    const error = new HealthSourceError('revoked', `All ${types.length} data types were forbidden`);
     run.failures.push({ subject: firstDeniedType, error });
   }
   const hasFailedEntirely = reads.length > 0 && failedReads.length === reads.length;

@@ -4,7 +4,7 @@ import { createFetchDay } from '@/services/health/day-reads';
 import { createTokenManager } from '@/services/health/google/auth/token-manager';
 import { runAbortable } from '@/services/health/google/http/abort';
 import { MAX_RANGE_DAYS } from '@/services/health/google/readers/fetch-range';
-import { HealthError } from '@/services/health/health-error';
+import { HealthSourceError } from '@/services/health/health-source-error';
 import { createFixedHistory } from './fixed-history';
 
 interface Fault {
@@ -65,7 +65,7 @@ export function createFixedService(clock, firstDate = '2025-01-01') {
       )
       .find((fault) => fault.afterRequests-- <= 0 && fault.times-- > 0);
     if (!dueFault || dueFault.kind === 'partial') return dueFault;
-    throw new HealthError(dueFault.kind, `Injected fault for ${subject}.`, dueFault);
+    throw new HealthSourceError(dueFault.kind, `Injected fault for ${subject}.`, dueFault);
   }
 
   const issueTokens = (refreshToken) => ({

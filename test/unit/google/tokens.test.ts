@@ -167,6 +167,6 @@ test.each([
   const error = await createHarness(options)
     .fetchRange()
     .catch((reason) => reason);
-  expect(error.name).toBe('HealthError');
+  expect(error.name).toBe('HealthSourceError');
   expect(inspect(error)).not.toMatch(/access-1|refresh-1/);
 });

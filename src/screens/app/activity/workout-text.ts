@@ -11,7 +11,7 @@ import type { Workout } from '@/domain/records';
 import { isPresent } from '@/domain/statistics';
 import { sumZoneMinutes } from '@/domain/zones';
 import { formatNumber } from '@/lib/format-number';
-import { formatSpokenDuration, formatTime, type ClockFormat } from '@/lib/format-time';
+import { formatSpokenDuration, formatRecordedTime, type ClockFormat } from '@/lib/format-time';
 
 /** The service has some 180 types and adds more, so icons match by word. */
 const ICON_RULES: [pattern: RegExp, icon: LucideIcon][] = [
@@ -53,5 +53,5 @@ export function formatSpokenWorkout(workout: Workout, clock: ClockFormat): strin
     zoneMin && `${formatSpokenDuration(sumZoneMinutes(zoneMin))} in zones`,
     calories === null ? null : `${formatNumber(calories)} kilocalories`,
   ];
-  return `${getWorkoutTitle(workout)} at ${formatTime(startUtc, offsetMin, clock)}: ${facts.filter(isPresent).join(', ')}.`;
+  return `${getWorkoutTitle(workout)} at ${formatRecordedTime(startUtc, offsetMin, clock)}: ${facts.filter(isPresent).join(', ')}.`;
 }

@@ -24,7 +24,7 @@ export function useSetupSteps() {
 
   function goBack(): void {
     if (previousStep) setStep(previousStep);
-    else navigation.dispatch(StackActions.popTo('Welcome'));
+    else navigation.dispatch(StackActions.popTo('Intro'));
   }
 
   usePreventRemove(previousStep !== undefined, goBack);

@@ -3,7 +3,7 @@ import { CardHeader } from '@/components/CardHeader';
 import { StatRow } from '@/components/StatRow';
 import { useSettings } from '@/contexts/runtime-context';
 import type { Workout } from '@/domain/records';
-import { formatDuration, formatTime } from '@/lib/format-time';
+import { formatDuration, formatRecordedTime } from '@/lib/format-time';
 import {
   formatSpokenWorkout,
   getWorkoutIcon,
@@ -13,7 +13,7 @@ import {
 
 export function WorkoutCard({ workout, onPress }: { workout: Workout; onPress?: () => void }) {
   const { clock } = useSettings();
-  const startTime = formatTime(workout.startUtc, workout.offsetMin, clock);
+  const startTime = formatRecordedTime(workout.startUtc, workout.offsetMin, clock);
   const duration = workout.durationMin < 1 ? 'Under 1 min' : formatDuration(workout.durationMin);
   return (
     <Card spokenLabel={formatSpokenWorkout(workout, clock)} onPress={onPress}>

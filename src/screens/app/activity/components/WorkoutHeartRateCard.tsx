@@ -4,7 +4,7 @@ import { useSettings } from '@/contexts/runtime-context';
 import { MINUTE_MS } from '@/domain/dates';
 import type { Workout } from '@/domain/records';
 import { isPresent } from '@/domain/statistics';
-import { formatTime } from '@/lib/format-time';
+import { formatRecordedTime } from '@/lib/format-time';
 import type { Absence } from '@/lib/metrics/absence';
 
 const MIN_READING_COUNT = 2;
@@ -28,7 +28,7 @@ export function WorkoutHeartRateCard({ workout, readings, absence }: WorkoutHear
       period="during the workout"
       tickIndexes={[...new Set([0, Math.round(lastIndex / 2), lastIndex])]}
       formatIndex={(index) =>
-        formatTime(workout.startUtc + index * MINUTE_MS, workout.offsetMin, clock)
+        formatRecordedTime(workout.startUtc + index * MINUTE_MS, workout.offsetMin, clock)
       }
       absence={absence}
     />

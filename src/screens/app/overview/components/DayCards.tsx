@@ -12,8 +12,8 @@ import { useIsFetchingDay } from '../hooks/useIsFetchingDay';
 import { DayCardsSkeleton } from './DayCardsSkeleton';
 import { FitnessAgeCard } from './FitnessAgeCard';
 import { MetricTile } from './MetricTile';
+import { NightCard } from './NightCard';
 import { ReadinessHero } from './ReadinessHero';
-import { SleepCard } from './SleepCard';
 import { WeightCard } from './WeightCard';
 
 const TILE_ROWS: MetricKey[][] = [
@@ -37,7 +37,7 @@ const ReportCards = memo(function ReportCards({ report, night }: ReportCardsProp
   return (
     <>
       <ReadinessHero reading={readMetric('readiness')} report={report} />
-      <SleepCard
+      <NightCard
         reading={readMetric('sleepScore')}
         asleepMin={report.day.sleepMin}
         night={report.day.sleepScore === null ? null : night}

@@ -1,7 +1,7 @@
 import type { ExplanationStep } from '@/components/explanation/explanation.types';
 import { MINUTE_MS } from '@/domain/dates';
 import { scaleExcess, STRESS_FORMULA, type StressExplanation } from '@/domain/scores/stress-score';
-import { formatTime, type ClockFormat } from '@/lib/format-time';
+import { formatRecordedTime, type ClockFormat } from '@/lib/format-time';
 import type { ScoreBreakdown } from './breakdown.types';
 import { formatExact, ROUNDING_NOTES, roundOperands, roundTotal } from './precision';
 
@@ -28,9 +28,12 @@ function describeWindow(score: StressExplanation, clock: ClockFormat): Explanati
   return {
     ...STEPS.window,
     rows: [
-      { label: 'Window starts', value: formatTime(timeWindow.start, startOffsetMin, clock) },
-      { label: 'Fell asleep', value: formatTime(onset, startOffsetMin, clock) },
-      { label: 'Woke', value: formatTime(timeWindow.end, endOffsetMin, clock) },
+      {
+        label: 'Window starts',
+        value: formatRecordedTime(timeWindow.start, startOffsetMin, clock),
+      },
+      { label: 'Fell asleep', value: formatRecordedTime(onset, startOffsetMin, clock) },
+      { label: 'Woke', value: formatRecordedTime(timeWindow.end, endOffsetMin, clock) },
     ],
     result: {
       label: 'With a reading',

@@ -4,14 +4,14 @@ import { Card } from '@/components/Card';
 import { CardHeader } from '@/components/CardHeader';
 import { useSettings } from '@/contexts/runtime-context';
 import type { SleepSession } from '@/domain/records';
-import { formatDuration, formatSpokenDuration, formatTime } from '@/lib/format-time';
+import { formatDuration, formatSpokenDuration, formatRecordedTime } from '@/lib/format-time';
 
 export function NapsCard({ naps }: { naps: readonly SleepSession[] }) {
   const { clock } = useSettings();
   const rows = naps.map((nap) => ({
     id: nap.id,
-    start: formatTime(nap.startUtc, nap.startOffsetMin, clock),
-    end: formatTime(nap.endUtc, nap.endOffsetMin, clock),
+    start: formatRecordedTime(nap.startUtc, nap.startOffsetMin, clock),
+    end: formatRecordedTime(nap.endUtc, nap.endOffsetMin, clock),
     asleepMin: nap.durationMin ?? 0,
   }));
   const sentences = rows.map(

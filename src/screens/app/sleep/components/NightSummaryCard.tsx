@@ -5,7 +5,7 @@ import { Figure } from '@/components/Figure';
 import { StatRow } from '@/components/StatRow';
 import { useSettings } from '@/contexts/runtime-context';
 import type { Night } from '@/domain/sleep/night';
-import { formatDuration, formatSpokenDuration, formatTime } from '@/lib/format-time';
+import { formatDuration, formatSpokenDuration, formatRecordedTime } from '@/lib/format-time';
 import {
   formatSpokenReading,
   type MetricReading,
@@ -24,8 +24,8 @@ export function NightSummaryCard({ night, score, duration }: NightSummaryCardPro
   const { clock } = useSettings();
   const notes = listNightNotes(night);
   const stats = [
-    { label: 'Bedtime', value: formatTime(night.bedtime, night.bedtimeOffsetMin, clock) },
-    { label: 'Wake', value: formatTime(night.wake, night.wakeOffsetMin, clock) },
+    { label: 'Bedtime', value: formatRecordedTime(night.bedtime, night.bedtimeOffsetMin, clock) },
+    { label: 'Wake', value: formatRecordedTime(night.wake, night.wakeOffsetMin, clock) },
     { label: 'Efficiency', value: `${night.efficiency}%` },
   ];
   const sentences = [

@@ -6,11 +6,11 @@ import {
   getOutOfBedMin,
 } from '@/domain/sleep/night-details';
 import { isPresent } from '@/domain/statistics';
-import { formatSpokenDuration, formatTime, type ClockFormat } from '@/lib/format-time';
+import { formatSpokenDuration, formatRecordedTime, type ClockFormat } from '@/lib/format-time';
 
 /** Formats an instant in or near `night` at the offset that it was recorded in. */
 export function formatNightTime(night: Night, instant: Instant, clock: ClockFormat): string {
-  return formatTime(instant, getNearestOffsetMin(night, instant), clock);
+  return formatRecordedTime(instant, getNearestOffsetMin(night, instant), clock);
 }
 
 function describeSplit(night: Night): string | null {

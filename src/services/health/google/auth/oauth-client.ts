@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import type { AuthorizationResponse, Clock, SignInBrowser } from '@/services/device/device.types';
-import { HealthError, type HealthErrorKind } from '@/services/health/health-error';
+import { HealthSourceError, type HealthErrorKind } from '@/services/health/health-source-error';
 import type { Tokens } from '@/services/health/token-store';
 import type { GoogleEndpoints } from '../endpoints';
 import { parseJsonBody, type HttpResponse, type Transport } from '../http/transport';
@@ -45,19 +45,19 @@ function parseErrorCode(response: HttpResponse): string | undefined {
   return errorResponseSchema.safeParse(parseJsonBody(response)).data?.error;
 }
 
-function createOAuthError(response: HttpResponse, refusalKind: HealthErrorKind): HealthError {
+function createOAuthError(response: HttpResponse, refusalKind: HealthErrorKind): HealthSourceError {
   const code = parseErrorCode(response);
   const message = `The OAuth endpoint returned HTTP ${response.status} (${code ?? 'invalid body'}).`;
-  if (code === undefined) return new HealthError('malformed', message);
+  if (code === undefined) return new HealthSourceError('malformed', message);
   const kind = TRANSIENT_ERROR_CODES.includes(code) ? 'unavailable' : refusalKind;
-  return new HealthError(kind, message);
+  return new HealthSourceError(kind, message);
 }
 
 export function createOAuthClient(options: OAuthClientOptions): OAuthClient {
   const { redirectUri, endpoints, signInBrowser, transport, clock } = options;
 
   function getClientId(): string {
-    if (!options.clientId) throw new HealthError('notConfigured', 'clientId is not set.');
+    if (!options.clientId) throw new HealthSourceError('notConfigured', 'clientId is not set.');
     return options.clientId;
   }
 
@@ -75,7 +75,7 @@ export function createOAuthClient(options: OAuthClientOptions): OAuthClient {
     const body = tokenResponseSchema.safeParse(parseJsonBody(response)).data;
     if (response.status !== 200 || !body) throw createOAuthError(response, refusalKind);
     const refreshToken = body.refresh_token || fields.refresh_token;
-    if (!refreshToken) throw new HealthError(refusalKind, 'The grant has no refresh_token.');
+    if (!refreshToken) throw new HealthSourceError(refusalKind, 'The grant has no refresh_token.');
     const expiresAt = clock.now() + body.expires_in * 1000;
     return {
       tokens: { accessToken: body.access_token, refreshToken, expiresAt },
@@ -94,7 +94,7 @@ export function createOAuthClient(options: OAuthClientOptions): OAuthClient {
         extraParams: { access_type: 'offline', prompt: 'consent' },
       };
       return signInBrowser.requestCode(request).catch((cause: unknown) => {
-        throw new HealthError('signInFailed', 'The sign-in browser failed.', { cause });
+        throw new HealthSourceError('signInFailed', 'The sign-in browser failed.', { cause });
       });
     },
 

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import type { Scope } from '@/domain/data-types';
-import { HealthError } from '@/services/health/health-error';
 import type { HealthSource } from '@/services/health/health-source';
+import { HealthSourceError } from '@/services/health/health-source-error';
 import type { ApiClient, ApiRequest } from '../http/api-client';
 import type { OAuthClient } from './oauth-client';
 
@@ -22,7 +22,7 @@ const identitySchema = z.object({ healthUserId: z.string().check(z.minLength(1))
 async function fetchAccountId(apiClient: ApiClient, accessToken: string): Promise<string> {
   const body = await apiClient.fetchJsonWithToken(IDENTITY_REQUEST, accessToken);
   const identity = identitySchema.safeParse(body).data;
-  if (!identity) throw new HealthError('malformed', 'identity returned no healthUserId.');
+  if (!identity) throw new HealthSourceError('malformed', 'identity returned no healthUserId.');
   return identity.healthUserId;
 }
 
@@ -37,20 +37,21 @@ export function createAuthorize(
     if (response.outcome === 'failed') {
       // Cancel on the consent page redirects with this code.
       if (response.errorCode === 'access_denied') return null;
-      throw new HealthError('signInFailed', `Authorization failed (${response.errorCode}).`);
+      throw new HealthSourceError('signInFailed', `Authorization failed (${response.errorCode}).`);
     }
 
     const grant = await oauthClient.exchangeCode(response.code, response.codeVerifier);
     const grantedUrls = grant.scopeUrls ?? requestedUrls;
     const grantedScopes = scopes.filter((scope) => grantedUrls.includes(SCOPE_URLS[scope]));
-    if (grantedScopes.length === 0) throw new HealthError('forbidden', 'No scope was granted.');
+    if (grantedScopes.length === 0)
+      throw new HealthSourceError('forbidden', 'No scope was granted.');
 
     try {
       const accountId = await fetchAccountId(apiClient, grant.tokens.accessToken);
       return { tokens: grant.tokens, grantedScopes, accountId };
     } catch (error) {
       // Other errors can be transient, and revocation would also end an existing connection.
-      if (error instanceof HealthError && error.kind === 'accountNotLinked') {
+      if (error instanceof HealthSourceError && error.kind === 'accountNotLinked') {
         oauthClient.revokeToken(grant.tokens.refreshToken).catch(() => undefined);
       }
       throw error;

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@/domain/dates';
 import type { Clock } from '@/services/device/device.types';
-import { HealthError } from '@/services/health/health-error';
+import { HealthSourceError } from '@/services/health/health-source-error';
 import type { Tokens, TokenStore } from '@/services/health/token-store';
 import type { OAuthClient } from './oauth-client';
 
@@ -22,7 +22,7 @@ interface TokenManagerOptions {
 
 /** A keychain failure is not a refusal. No `cause`: a parse error can quote the stored tokens. */
 function throwStoreError(): never {
-  throw new HealthError('unavailable', 'The token store is not accessible.');
+  throw new HealthSourceError('unavailable', 'The token store is not accessible.');
 }
 
 export function createTokenManager(options: TokenManagerOptions): TokenManager {
@@ -31,7 +31,7 @@ export function createTokenManager(options: TokenManagerOptions): TokenManager {
 
   async function loadTokens(): Promise<Tokens> {
     const tokens = await tokenStore.load().catch(throwStoreError);
-    if (!tokens) throw new HealthError('expired', 'No tokens are stored.');
+    if (!tokens) throw new HealthSourceError('expired', 'No tokens are stored.');
     return tokens;
   }
 

@@ -1,4 +1,4 @@
-import { HealthError } from '@/services/health/health-error';
+import { HealthSourceError } from '@/services/health/health-source-error';
 
 // Parallel reads share one signal, and Node warns about a signal with more than ten listeners.
 const handlersBySignal = new WeakMap<AbortSignal, Set<() => void>>();
@@ -12,8 +12,8 @@ function getAbortHandlers(signal: AbortSignal): Set<() => void> {
   return handlers;
 }
 
-function createAbortError(): HealthError {
-  return new HealthError('aborted', 'The caller aborted the request.');
+function createAbortError(): HealthSourceError {
+  return new HealthSourceError('aborted', 'The caller aborted the request.');
 }
 
 /** Runs `task` and rejects as soon as `signal` aborts. It does not cancel `task`. */

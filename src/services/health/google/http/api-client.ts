@@ -1,4 +1,4 @@
-import { HealthError } from '@/services/health/health-error';
+import { HealthSourceError } from '@/services/health/health-source-error';
 import type { TokenManager } from '../auth/token-manager';
 import { runAbortable } from './abort';
 import { parseApiResponse } from './api-errors';
@@ -43,7 +43,7 @@ export function createApiClient({ apiUrl, transport, tokenManager }: ApiClientOp
     try {
       return await fetchJsonWithToken(request, token, signal);
     } catch (error) {
-      const isTokenRefused = error instanceof HealthError && error.kind === 'revoked';
+      const isTokenRefused = error instanceof HealthSourceError && error.kind === 'revoked';
       if (!isTokenRefused) throw error;
     }
     const freshToken = await runAbortable(() => tokenManager.replaceAccessToken(token), signal);

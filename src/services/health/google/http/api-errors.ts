@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { HealthError, type HealthErrorKind } from '@/services/health/health-error';
+import { HealthSourceError, type HealthErrorKind } from '@/services/health/health-source-error';
 import { parseJsonBody, type HttpResponse } from './transport';
 
 // Only a constant such as ACCOUNT_NOT_LINKED reaches a message; free text could echo a token.
@@ -19,13 +19,13 @@ function getErrorKind({ status, text }: HttpResponse, reason?: string): HealthEr
   return text.includes(LEGACY_ACCOUNT_MARKER) ? 'accountNotLinked' : 'forbidden';
 }
 
-/** Returns the JSON body of an HTTP 200, and throws the `HealthError` of any other status. */
+/** Returns the JSON body of an HTTP 200, and throws the `HealthSourceError` of any other status. */
 export function parseApiResponse(response: HttpResponse, path: string): unknown {
   const body = parseJsonBody(response);
   if (response.status === 200) return body;
   const details = errorBodySchema.safeParse(body).data?.error.details;
   const reason = details?.find((detail) => detail.reason)?.reason;
-  throw new HealthError(
+  throw new HealthSourceError(
     getErrorKind(response, reason),
     `${path} returned HTTP ${response.status} (${reason ?? 'no reason'}).`,
   );

@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { HealthError } from '@/services/health/health-error';
+import { HealthSourceError } from '@/services/health/health-source-error';
 import type { ApiClient, ApiRequest } from './api-client';
 
 /** At 25 points a page, 27 sessions a day for 90 days. */
@@ -14,8 +14,8 @@ export type PagedRequest = ApiRequest & {
 
 const envelopeSchema = z.looseObject({ nextPageToken: z.optional(z.string()) });
 
-function createPagingError(request: PagedRequest, problem: string): HealthError {
-  return new HealthError('malformed', `${request.path} returned ${problem}.`);
+function createPagingError(request: PagedRequest, problem: string): HealthSourceError {
+  return new HealthSourceError('malformed', `${request.path} returned ${problem}.`);
 }
 
 /** An empty result deletes stored records, so an unrecognized body must never read as one. */

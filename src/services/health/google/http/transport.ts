@@ -1,6 +1,6 @@
 import type { Instant } from '@/domain/dates';
 import type { Clock } from '@/services/device/device.types';
-import { HealthError } from '@/services/health/health-error';
+import { HealthSourceError } from '@/services/health/health-source-error';
 import { runAbortable } from './abort';
 import type { RateLimiter } from './rate-limiter';
 
@@ -36,9 +36,13 @@ export function createTransport(options: TransportOptions): Transport {
     const response = await fetch(url, { ...init, signal, credentials: 'omit' });
     const { status, headers } = response;
     if (status === 429 || status >= 500) {
-      throw new HealthError(status === 429 ? 'rateLimited' : 'unavailable', `HTTP ${status}.`, {
-        retryAfterMs: parseRetryAfterMs(headers.get('Retry-After') ?? '', clock.now()),
-      });
+      throw new HealthSourceError(
+        status === 429 ? 'rateLimited' : 'unavailable',
+        `HTTP ${status}.`,
+        {
+          retryAfterMs: parseRetryAfterMs(headers.get('Retry-After') ?? '', clock.now()),
+        },
+      );
     }
     return { status, text: await response.text() };
   }
@@ -50,7 +54,8 @@ export function createTransport(options: TransportOptions): Transport {
     // Not `clock.schedule`: a simulated clock skips delays, but the network runs in real time.
     const timeout = new Promise<never>((_, reject) => {
       timer = setTimeout(
-        () => reject(new HealthError('offline', `No complete response within ${timeoutMs} ms.`)),
+        () =>
+          reject(new HealthSourceError('offline', `No complete response within ${timeoutMs} ms.`)),
         timeoutMs,
       );
     });
@@ -61,9 +66,9 @@ export function createTransport(options: TransportOptions): Transport {
       );
     } catch (error) {
       controller.abort();
-      if (error instanceof HealthError) throw error;
+      if (error instanceof HealthSourceError) throw error;
       // No `cause`: a fetch error can quote the Authorization header.
-      throw new HealthError('offline', 'The network request failed.');
+      throw new HealthSourceError('offline', 'The network request failed.');
     } finally {
       clearTimeout(timer);
     }
@@ -77,7 +82,7 @@ export function parseJsonBody(response: HttpResponse): unknown {
   try {
     return JSON.parse(response.text);
   } catch {
-    throw new HealthError('offline', `The body of an HTTP ${response.status} is not JSON.`);
+    throw new HealthSourceError('offline', `The body of an HTTP ${response.status} is not JSON.`);
   }
 }
 

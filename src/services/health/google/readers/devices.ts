@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import type { Device } from '@/domain/records';
-import { HealthError } from '@/services/health/health-error';
+import { HealthSourceError } from '@/services/health/health-source-error';
 import type { ApiClient } from '../http/api-client';
 import { fetchAllItems, type PagedRequest } from '../http/paging';
 import { createNumberSchema, instantSchema, resourceIdSchema } from './wire-schemas';
@@ -50,7 +50,10 @@ export async function fetchLatestBand(
     .map(toDevice)
     .sort((first, second) => (second.lastSyncTime ?? 0) - (first.lastSyncTime ?? 0));
   if (!latestBand && devices.length < items.length) {
-    throw new HealthError('malformed', 'pairedDevices returned an invalid device and no band.');
+    throw new HealthSourceError(
+      'malformed',
+      'pairedDevices returned an invalid device and no band.',
+    );
   }
   return latestBand ?? null;
 }

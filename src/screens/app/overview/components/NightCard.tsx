@@ -3,27 +3,27 @@ import { CardHeader } from '@/components/CardHeader';
 import { CompactHypnogram } from '@/components/charts/Hypnogram';
 import { useSettings } from '@/contexts/runtime-context';
 import type { Night } from '@/domain/sleep/night';
-import { formatDuration, formatSpokenDuration, formatTime } from '@/lib/format-time';
+import { formatDuration, formatSpokenDuration, formatRecordedTime } from '@/lib/format-time';
 import type { MetricReading } from '@/lib/metrics/metric-reading';
 import { useMetricCardProps } from '../hooks/useMetricCardProps';
 import { ChartRow } from './ChartRow';
 import { MetricSpark } from './MetricSpark';
 import { Caption, ReadingSummary } from './ReadingSummary';
 
-interface SleepCardProps {
+interface NightCardProps {
   reading: MetricReading;
   asleepMin: number | null;
   night: Night | null;
 }
 
-export function SleepCard({ reading, asleepMin, night }: SleepCardProps) {
+export function NightCard({ reading, asleepMin, night }: NightCardProps) {
   const { label, icon, color } = reading.metric;
   const { clock } = useSettings();
   const cardProps = useMetricCardProps(reading);
 
   const times = night && [
-    formatTime(night.bedtime, night.bedtimeOffsetMin, clock),
-    formatTime(night.wake, night.wakeOffsetMin, clock),
+    formatRecordedTime(night.bedtime, night.bedtimeOffsetMin, clock),
+    formatRecordedTime(night.wake, night.wakeOffsetMin, clock),
   ];
   const sentences = [
     cardProps.spokenLabel,

@@ -4,7 +4,7 @@ import { AppText } from '@/components/AppText';
 import { Page } from '@/layouts/Page.layout';
 import { WelcomePager } from './components/WelcomePager';
 
-export function WelcomeScreen() {
+export function IntroScreen() {
   const navigation = useNavigation();
   return (
     <Page

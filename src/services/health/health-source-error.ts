@@ -22,19 +22,19 @@ export type HealthErrorKind =
   /** The caller's signal aborted the request. */
   | 'aborted';
 
-interface HealthErrorOptions extends ErrorOptions {
+interface HealthSourceErrorOptions extends ErrorOptions {
   retryAfterMs?: number;
 }
 
 /** The error that every `HealthSource` failure rejects with. `message` never contains a token. */
-export class HealthError extends Error {
+export class HealthSourceError extends Error {
   readonly kind: HealthErrorKind;
   /** The delay that the service requested, or 0. */
   readonly retryAfterMs: number;
 
-  constructor(kind: HealthErrorKind, message: string, options: HealthErrorOptions = {}) {
+  constructor(kind: HealthErrorKind, message: string, options: HealthSourceErrorOptions = {}) {
     super(message, options);
-    this.name = 'HealthError';
+    this.name = 'HealthSourceError';
     this.kind = kind;
     this.retryAfterMs = options.retryAfterMs ?? 0;
   }
