@@ -1,4 +1,4 @@
-export type HealthErrorKind =
+export type HealthSourceErrorKind =
   /** No network, a timeout, or a body that is not JSON (captive portal, truncated response). */
   | 'offline'
   /** HTTP 429. */
@@ -28,11 +28,15 @@ interface HealthSourceErrorOptions extends ErrorOptions {
 
 /** The error that every `HealthSource` failure rejects with. `message` never contains a token. */
 export class HealthSourceError extends Error {
-  readonly kind: HealthErrorKind;
+  readonly kind: HealthSourceErrorKind;
   /** The delay that the service requested, or 0. */
   readonly retryAfterMs: number;
 
-  constructor(kind: HealthErrorKind, message: string, options: HealthSourceErrorOptions = {}) {
+  constructor(
+    kind: HealthSourceErrorKind,
+    message: string,
+    options: HealthSourceErrorOptions = {},
+  ) {
     super(message, options);
     this.name = 'HealthSourceError';
     this.kind = kind;

@@ -1,4 +1,7 @@
-import { HealthSourceError, type HealthErrorKind } from '@/services/health/health-source-error';
+import {
+  HealthSourceError,
+  type HealthSourceErrorKind,
+} from '@/services/health/health-source-error';
 import type { ReadFailure, ReadSubject, SyncProblem, SyncRun } from './sync.types';
 
 /** These affect every request, so they end the run. Any other failure skips one data type. */
@@ -6,7 +9,7 @@ const FATAL_PROBLEMS = ['expired', 'revoked', 'accountNotLinked', 'rateLimited']
 
 const PROBLEMS_BY_PRIORITY = [...FATAL_PROBLEMS, 'unavailable', 'offline', 'malformed'] as const;
 
-function includesKind(failures: readonly ReadFailure[], kind: HealthErrorKind): boolean {
+function includesKind(failures: readonly ReadFailure[], kind: HealthSourceErrorKind): boolean {
   return failures.some((failure) => failure.error.kind === kind);
 }
 
@@ -18,7 +21,10 @@ export function hasFatalFailure(run: SyncRun): boolean {
   return FATAL_PROBLEMS.some((kind) => includesKind(run.failures, kind));
 }
 
-export function findFailureKind(run: SyncRun, subject: ReadSubject): HealthErrorKind | undefined {
+export function findFailureKind(
+  run: SyncRun,
+  subject: ReadSubject,
+): HealthSourceErrorKind | undefined {
   return run.failures.find((failure) => failure.subject === subject)?.error.kind;
 }
 

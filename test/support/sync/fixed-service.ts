@@ -8,7 +8,7 @@ import { HealthSourceError } from '@/services/health/health-source-error';
 import { createFixedHistory } from './fixed-history';
 
 interface Fault {
-  /** A `HealthErrorKind` (`offline` is a timeout), or `partial`, which rejects every record. */
+  /** A `HealthSourceErrorKind` (`offline` is a timeout), or `partial`, which rejects every record. */
   kind: string;
   /** A data type, `device`, `refresh` or `revoke`. By default every data type and `device`. */
   subject?: string;

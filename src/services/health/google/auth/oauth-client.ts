@@ -1,6 +1,9 @@
 import * as z from 'zod/mini';
 import type { AuthorizationResponse, Clock, SignInBrowser } from '@/services/device/device.types';
-import { HealthSourceError, type HealthErrorKind } from '@/services/health/health-source-error';
+import {
+  HealthSourceError,
+  type HealthSourceErrorKind,
+} from '@/services/health/health-source-error';
 import type { Tokens } from '@/services/health/token-store';
 import type { GoogleEndpoints } from '../endpoints';
 import { parseJsonBody, type HttpResponse, type Transport } from '../http/transport';
@@ -45,7 +48,10 @@ function parseErrorCode(response: HttpResponse): string | undefined {
   return errorResponseSchema.safeParse(parseJsonBody(response)).data?.error;
 }
 
-function createOAuthError(response: HttpResponse, refusalKind: HealthErrorKind): HealthSourceError {
+function createOAuthError(
+  response: HttpResponse,
+  refusalKind: HealthSourceErrorKind,
+): HealthSourceError {
   const code = parseErrorCode(response);
   const message = `The OAuth endpoint returned HTTP ${response.status} (${code ?? 'invalid body'}).`;
   if (code === undefined) return new HealthSourceError('malformed', message);
@@ -70,7 +76,7 @@ export function createOAuthClient(options: OAuthClientOptions): OAuthClient {
     });
   }
 
-  async function requestGrant(fields: Record<string, string>, refusalKind: HealthErrorKind) {
+  async function requestGrant(fields: Record<string, string>, refusalKind: HealthSourceErrorKind) {
     const response = await postForm(endpoints.token, { ...fields, client_id: getClientId() });
     const body = tokenResponseSchema.safeParse(parseJsonBody(response)).data;
     if (response.status !== 200 || !body) throw createOAuthError(response, refusalKind);

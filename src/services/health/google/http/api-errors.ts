@@ -1,5 +1,8 @@
 import * as z from 'zod/mini';
-import { HealthSourceError, type HealthErrorKind } from '@/services/health/health-source-error';
+import {
+  HealthSourceError,
+  type HealthSourceErrorKind,
+} from '@/services/health/health-source-error';
 import { parseJsonBody, type HttpResponse } from './transport';
 
 // Only a constant such as ACCOUNT_NOT_LINKED reaches a message; free text could echo a token.
@@ -12,7 +15,7 @@ const errorBodySchema = z.object({
 /** The only sign of a Fitbit account that has not been moved to Google. */
 const LEGACY_ACCOUNT_MARKER = 'UberMint';
 
-function getErrorKind({ status, text }: HttpResponse, reason?: string): HealthErrorKind {
+function getErrorKind({ status, text }: HttpResponse, reason?: string): HealthSourceErrorKind {
   if (status === 412 || reason === 'ACCOUNT_NOT_LINKED') return 'accountNotLinked';
   if (status === 401) return 'revoked';
   if (status !== 403) return 'malformed';
