@@ -1,7 +1,9 @@
 import { listTypesInScopes, SCOPE_BY_TYPE, SCOPES, type DataType, type Scope } from './data-types';
 import type { Connection } from './sync.types';
 
-export function needsReconnect(connection: Connection): boolean {
+export function needsReconnect(
+  connection: Connection,
+): connection is Connection & { status: 'expired' | 'revoked' } {
   return connection.status === 'expired' || connection.status === 'revoked';
 }
 

@@ -1,6 +1,5 @@
 import { getUtcMidnight, MINUTE_MS, type Instant } from './dates';
 import type { HeartRateDay } from './records';
-import { isPresent } from './statistics';
 
 /** `start` is inclusive and `end` exclusive. Both are on whole minutes. */
 export interface TimeWindow {
@@ -31,10 +30,4 @@ export function mergeHeartRateDays(preferred: HeartRateDay, fallback: HeartRateD
     ...preferred,
     bpm: preferred.bpm.map((bpm, index) => bpm || (fallback.bpm[index] ?? 0)),
   };
-}
-
-/** Returns the lowest and highest reading, or null without any. */
-export function getHeartRateExtent(readings: readonly (number | null)[]) {
-  const values = readings.filter(isPresent);
-  return values.length > 0 ? { min: Math.min(...values), max: Math.max(...values) } : null;
 }

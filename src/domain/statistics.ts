@@ -45,3 +45,11 @@ export function computeCircularStats(minutesOfDay: readonly number[]) {
     sd: Math.sqrt(2 * Math.log(1 / resultantLength)) / RADIANS_PER_MINUTE,
   };
 }
+
+/** Returns null when `values` holds no number. */
+export function getExtent(
+  values: readonly (number | null | undefined)[],
+): { min: number; max: number } | null {
+  const numbers = values.filter((value) => typeof value === 'number');
+  return numbers.length === 0 ? null : { min: Math.min(...numbers), max: Math.max(...numbers) };
+}

@@ -1,4 +1,5 @@
 import type { SyncStatus } from '@/db/sync-status.repository';
+import { needsReconnect } from '@/domain/connection';
 import { addDays, getTrailingRange, type LocalDate } from '@/domain/dates';
 import { countJobDays } from '@/domain/jobs';
 import type { SyncJob } from '@/domain/sync.types';
@@ -60,7 +61,7 @@ export function describeOlderHistory(
 
   const subject = isSample ? 'The sample is loaded' : 'This phone has your history';
   const start = `${subject} from ${formatShortDate(historyStartDate, today)}.`;
-  if (!connection || connection.status === 'expired' || connection.status === 'revoked') {
+  if (!connection || needsReconnect(connection)) {
     return { kind: 'idle', message: `${start} Connect to load earlier days.`, extents: [] };
   }
   const hasYear = historyStartDate <= getTrailingRange(today, YEAR_DAY_COUNT).from;

@@ -1,11 +1,12 @@
 import { Line } from 'react-native-svg';
+import { getExtent } from '@/domain/statistics';
 import { usePalette } from '@/theme/PaletteProvider';
 import type { AxisSteps, SeriesChartProps, Size } from './chart.types';
 import { PlotLayer } from './frame/PlotLayer';
 import { SeriesFrame } from './frame/SeriesFrame';
 import { BarMarks } from './frame/SeriesMarks';
 import { getBars } from './geometry/bars';
-import { getExtent, getFraction } from './geometry/scale';
+import { getFraction } from './geometry/scale';
 import { getValueAxis } from './geometry/value-axis';
 
 interface BarChartProps extends SeriesChartProps<number> {

@@ -1,10 +1,11 @@
+import { getExtent } from '@/domain/statistics';
 import { usePalette } from '@/theme/PaletteProvider';
 import type { SeriesChartProps, Size } from './chart.types';
 import { BarShapes } from './frame/BarShapes';
 import { PlotLayer } from './frame/PlotLayer';
 import { SeriesFrame } from './frame/SeriesFrame';
 import { getBarColumn, MIN_BAR_HEIGHT } from './geometry/bars';
-import { getExtent, getFraction } from './geometry/scale';
+import { getFraction } from './geometry/scale';
 import { getValueAxis } from './geometry/value-axis';
 
 /** Minutes after a whole hour that all bars share, such as noon. They do not wrap at midnight. */

@@ -1,10 +1,10 @@
+import { getExtent } from '@/domain/statistics';
 import type { ColorName } from '@/theme/palette';
 import { usePalette } from '@/theme/PaletteProvider';
 import type { Series } from './chart.types';
 import { BarShapes } from './frame/BarShapes';
 import { DecorativeCanvas } from './frame/DecorativeCanvas';
 import { getBars } from './geometry/bars';
-import { getExtent } from './geometry/scale';
 
 interface SparkBarsProps {
   values: Series;

@@ -4,7 +4,7 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { LineChart } from '@/components/charts/LineChart';
 import { Figure } from '@/components/Figure';
-import { getHeartRateExtent } from '@/domain/heart-rate';
+import { getExtent } from '@/domain/statistics';
 import type { Absence } from '@/lib/metrics/absence';
 import { TitledAbsenceCard } from './TitledAbsenceCard';
 
@@ -29,7 +29,7 @@ export function HeartRateCard({
   formatTick = formatIndex,
   absence,
 }: HeartRateCardProps) {
-  const extent = getHeartRateExtent(readings);
+  const extent = getExtent(readings);
   if (!extent) {
     return (
       <TitledAbsenceCard title="Heart rate" icon={HeartPulse} color="heart" absence={absence} />

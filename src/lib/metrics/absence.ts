@@ -2,6 +2,7 @@ import { MIN_BASELINE_VALUE_COUNT } from '@/domain/baselines';
 import type { DataType } from '@/domain/data-types';
 import type { DayReport } from '@/domain/day-report.types';
 import type { ScoreAbsence, ScoreInputName } from '@/domain/scores/score.types';
+import { capitalizeFirstLetter } from '../capitalize';
 import type { Metric } from './metric-table';
 
 /** Why a metric has no value, in the user's words. `kind` tells a screen which action to offer. */
@@ -32,7 +33,7 @@ const INPUT_LABELS: Record<ScoreInputName, string> = {
 
 function describeMissingInputs(inputs: readonly ScoreInputName[]): string {
   const names = inputs.map((input) => INPUT_LABELS[input]).join(' and ');
-  return `${names.charAt(0).toUpperCase()}${names.slice(1)} ${inputs.length > 1 ? 'are' : 'is'} missing`;
+  return `${capitalizeFirstLetter(names)} ${inputs.length > 1 ? 'are' : 'is'} missing`;
 }
 
 function describeScoreAbsence(absence: ScoreAbsence): Absence {

@@ -6,6 +6,7 @@ import {
 } from '@/db/connection.repository';
 import { isDiskFullError } from '@/db/database-errors';
 import { markJobsFailed } from '@/db/jobs.repository';
+import { needsReconnect } from '@/domain/connection';
 import type { Backoff, ConnectionStatus } from '@/domain/sync.types';
 import { getBackoffDelayMs, isBackoffActive } from './backoff';
 import { selectProblem } from './failures';
@@ -31,7 +32,7 @@ export async function findBlockedOutcome({
     readBackoff(database.reader),
   ]);
   if (!connection) return NO_PROBLEM;
-  if (connection.status === 'expired' || connection.status === 'revoked') {
+  if (needsReconnect(connection)) {
     return { problem: connection.status, retryAt: null };
   }
   if (!(await network.isOnline())) return { problem: 'offline', retryAt: null };

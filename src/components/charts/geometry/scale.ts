@@ -1,12 +1,6 @@
 import { clamp } from '@/domain/statistics';
 import type { ValueRange } from '../chart.types';
 
-/** Returns null when `values` holds no number. */
-export function getExtent(values: readonly (number | null | undefined)[]): ValueRange | null {
-  const numbers = values.filter((value) => typeof value === 'number');
-  return numbers.length === 0 ? null : { min: Math.min(...numbers), max: Math.max(...numbers) };
-}
-
 /** Maps `min` to 0 and `max` to 1, clamping outside them. A zero-length range maps to 0.5. */
 export function getFraction(value: number, { min, max }: ValueRange): number {
   return min === max ? 0.5 : clamp((value - min) / (max - min), 0, 1);

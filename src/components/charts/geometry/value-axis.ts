@@ -1,6 +1,5 @@
-import { clamp } from '@/domain/statistics';
+import { clamp, getExtent } from '@/domain/statistics';
 import type { AxisSteps, Series, ValueRange } from '../chart.types';
-import { getExtent } from './scale';
 
 export interface ValueAxis extends ValueRange {
   /** Ascending, from `min` to `max`. */

@@ -10,6 +10,7 @@ import type { Stat } from '@/components/StatRow';
 import type { Workout } from '@/domain/records';
 import { isPresent } from '@/domain/statistics';
 import { sumZoneMinutes } from '@/domain/zones';
+import { capitalizeFirstLetter } from '@/lib/capitalize';
 import { formatNumber } from '@/lib/format-number';
 import { formatSpokenDuration, formatRecordedTime, type ClockFormat } from '@/lib/format-time';
 
@@ -30,7 +31,7 @@ export function getWorkoutIcon({ type }: Workout): LucideIcon {
 export function getWorkoutTitle({ name, type }: Workout): string {
   if (name) return name;
   if (type === 'other') return 'Workout';
-  return type.charAt(0).toUpperCase() + type.slice(1).replaceAll('_', ' ');
+  return capitalizeFirstLetter(type.replaceAll('_', ' '));
 }
 
 export function formatOptionalNumber(value: number | null): string {

@@ -5,6 +5,7 @@ import {
   type ZScoreTerm,
 } from '@/domain/scores/readiness-score';
 import { roundHalfUp } from '@/domain/statistics';
+import { capitalizeFirstLetter } from '@/lib/capitalize';
 
 /** An input that moved the score by fewer points is not named. */
 const MIN_EFFECT_POINTS = 2;
@@ -65,5 +66,5 @@ export function describeReadinessDrivers(
   if (!first) return 'HRV and resting heart rate are steady.';
 
   const clauses = second ? formatPair(first, second) : formatClause(first);
-  return `${clauses.replace(/^./, (letter) => letter.toUpperCase())}.`;
+  return `${capitalizeFirstLetter(clauses)}.`;
 }
